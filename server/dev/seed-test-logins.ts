@@ -1,0 +1,43 @@
+import { readdir } from 'node:fs/promises';
+import { computeHmac } from '../src/utils/hmac.js';
+import { deriveRecordId } from '../src/utils/record-id.js';
+import type { DevStack } from './stack.js';
+import { TEST_LOGINS, type TestLogin } from './test-logins.js';
+
+/** The default export of each file in seeds/. It gives the test logins one area's records. */
+export type Seed = (stack: DevStack) => Promise<void>;
+
+const SEEDS_DIRECTORY_URL = new URL('seeds/', import.meta.url);
+
+export function getTestUserId(login: TestLogin): string {
+  return deriveRecordId('test_login', 'dev', login.email);
+}
+
+/** Creates the test logins and their records, unless the database already has a user. */
+export async function seedTestLogins(stack: DevStack): Promise<void> {
+  await stack.app.ready();
+  const { database, clock, config } = stack.app.dependencies;
+  if (await database.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+    return;
+  }
+
+  const users = Object.values(TEST_LOGINS).map((login) => ({
+    id: getTestUserId(login),
+    fullName: login.fullName.en,
+    email: login.email,
+    mobile: login.mobile,
+    language: 'en' as const,
+    nationalIdHash: computeHmac(config.HMAC_SECRET, 'national_id', login.nationalId),
+    subjectId: login.subjectId,
+    isNational: login.isNational,
+    createdAt: clock.now(),
+    lastActiveAt: clock.now(),
+  }));
+  await database.insertInto('users').values(users).execute();
+
+  for (const fileName of await readdir(SEEDS_DIRECTORY_URL)) {
+    const moduleUrl = new URL(fileName, SEEDS_DIRECTORY_URL);
+    const { default: seed } = (await import(moduleUrl.href)) as { default: Seed };
+    await seed(stack);
+  }
+}

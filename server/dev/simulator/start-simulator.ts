@@ -1,0 +1,33 @@
+import autoload from '@fastify/autoload';
+import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import Fastify from 'fastify';
+import { validationPlugin } from '../../src/plugins/validation.js';
+import { Simulator, type SimulatorOptions } from './simulator.js';
+
+/** The default export of each `*routes.ts` file below this directory. */
+export type SimulatorRoutes = FastifyPluginAsyncTypebox<{ simulator: Simulator }>;
+
+export interface RunningSimulator {
+  simulator: Simulator;
+  simulatorUrl: string;
+  close(): Promise<void>;
+}
+
+/** Listens on loopback, on a free port unless `port` is given. */
+export async function startSimulator(
+  options: SimulatorOptions & { port?: number },
+): Promise<RunningSimulator> {
+  const server = Fastify({ forceCloseConnections: true, logger: { level: 'error' } });
+  const simulator = new Simulator(server, options);
+  await server.register(validationPlugin);
+  await server.register(autoload, {
+    dir: import.meta.dirname,
+    dirNameRoutePrefix: false,
+    matchFilter: /routes\.ts$/,
+    options: { simulator },
+  });
+  server.addHook('onClose', async () => options.storage?.close());
+
+  const simulatorUrl = await server.listen({ host: '127.0.0.1', port: options.port ?? 0 });
+  return { simulator, simulatorUrl, close: () => server.close() };
+}

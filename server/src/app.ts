@@ -1,0 +1,55 @@
+import { join } from 'node:path';
+import autoload from '@fastify/autoload';
+import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import type { Dependencies } from './dependencies.js';
+import { authenticationPlugin } from './plugins/authentication.js';
+import { errorsPlugin, sendProblem } from './plugins/errors.js';
+import { jobsPlugin } from './plugins/jobs.js';
+import { openApiPlugin } from './plugins/openapi.js';
+import { paymentHandlersPlugin } from './plugins/payment-handlers.js';
+import { publicDataPlugin } from './plugins/public-data.js';
+import { rateLimitsPlugin } from './plugins/rate-limits.js';
+import { requestLoggingPlugin } from './plugins/request-logging.js';
+import { securityHeadersPlugin } from './plugins/security-headers.js';
+import { validationPlugin } from './plugins/validation.js';
+
+const JSON_BODY_LIMIT_BYTES = 64 * 1024;
+
+/** The files of a module that default-export a Fastify plugin. */
+const MODULE_PLUGIN_PATTERN = /(routes|jobs|event-handlers|payment-handler)\.[jt]s$/;
+
+/** The hooks of `entryPlugins` run before all others, so they also apply to rejected requests. */
+export function buildApp(
+  dependencies: Dependencies,
+  entryPlugins: FastifyPluginAsync[] = [],
+): FastifyInstance {
+  const app = Fastify({
+    loggerInstance: dependencies.logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: JSON_BODY_LIMIT_BYTES,
+    trustProxy: dependencies.config.TRUSTED_PROXIES ?? false,
+    frameworkErrors: sendProblem,
+  });
+  app.decorate('dependencies', dependencies);
+
+  for (const plugin of entryPlugins) {
+    app.register(plugin);
+  }
+  app.register(requestLoggingPlugin);
+  app.register(securityHeadersPlugin);
+  app.register(validationPlugin);
+  app.register(errorsPlugin);
+  app.register(authenticationPlugin);
+  app.register(rateLimitsPlugin);
+  app.register(openApiPlugin);
+  app.register(publicDataPlugin);
+  app.register(jobsPlugin);
+  app.register(paymentHandlersPlugin);
+
+  app.register(autoload, {
+    dir: join(import.meta.dirname, 'modules'),
+    dirNameRoutePrefix: false,
+    matchFilter: MODULE_PLUGIN_PATTERN,
+  });
+  return app;
+}

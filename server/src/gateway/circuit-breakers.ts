@@ -1,0 +1,72 @@
+import {
+  circuitBreaker,
+  CircuitState,
+  ConsecutiveBreaker,
+  BrokenCircuitError,
+  handleWhen,
+  type CircuitBreakerPolicy,
+} from 'cockatiel';
+import type { GatewayTarget } from '../schemas/agencies.js';
+import type { Clock } from '../utils/time.js';
+import { InvalidRequestError } from './http-transport.js';
+
+const CONSECUTIVE_FAILURE_LIMIT = 10;
+const HALF_OPEN_AFTER_MS = 5000;
+
+/** A circuit closes only on a call, so an idle agency stops counting as unavailable after this. */
+const OUTAGE_REPORT_DURATION_MS = 30_000;
+
+interface Circuit {
+  policy: CircuitBreakerPolicy;
+  /** System time, as cockatiel uses for its half-open timer. */
+  halfOpenAtMs: number;
+  outageReportedUntilMs: number;
+}
+
+export class CircuitBreakers {
+  private readonly circuits = new Map<GatewayTarget, Circuit>();
+
+  constructor(private readonly clock: Clock) {}
+
+  /** Rejects at once during the trial call, where cockatiel would wait for that call to end. */
+  execute<Result>(target: GatewayTarget, call: () => Promise<Result>): Promise<Result> {
+    return this.isOpen(target)
+      ? Promise.reject(new BrokenCircuitError())
+      : this.getCircuit(target).policy.execute(call);
+  }
+
+  isOpen(target: GatewayTarget): boolean {
+    const { policy, halfOpenAtMs } = this.getCircuit(target);
+    return (
+      policy.state === CircuitState.HalfOpen ||
+      (policy.state === CircuitState.Open && Date.now() < halfOpenAtMs)
+    );
+  }
+
+  hasRecentOutage(target: GatewayTarget): boolean {
+    const { policy, outageReportedUntilMs } = this.getCircuit(target);
+    return (
+      policy.state !== CircuitState.Closed && this.clock.now().getTime() < outageReportedUntilMs
+    );
+  }
+
+  private getCircuit(target: GatewayTarget): Circuit {
+    return this.circuits.get(target) ?? this.createCircuit(target);
+  }
+
+  private createCircuit(target: GatewayTarget): Circuit {
+    // One user's invalid input must not open the circuit for everyone.
+    const agencyFailures = handleWhen((error) => !(error instanceof InvalidRequestError));
+    const policy = circuitBreaker(agencyFailures, {
+      breaker: new ConsecutiveBreaker(CONSECUTIVE_FAILURE_LIMIT),
+      halfOpenAfter: HALF_OPEN_AFTER_MS,
+    });
+    const circuit = { policy, halfOpenAtMs: 0, outageReportedUntilMs: 0 };
+    policy.onBreak(() => {
+      circuit.halfOpenAtMs = Date.now() + HALF_OPEN_AFTER_MS;
+      circuit.outageReportedUntilMs = this.clock.now().getTime() + OUTAGE_REPORT_DURATION_MS;
+    });
+    this.circuits.set(target, circuit);
+    return circuit;
+  }
+}

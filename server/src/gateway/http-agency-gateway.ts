@@ -1,0 +1,35 @@
+import { isBrokenCircuitError } from 'cockatiel';
+import type { FastifyBaseLogger } from 'fastify';
+import { AGENCY_IDS } from '../schemas/agencies.js';
+import type { Clock } from '../utils/time.js';
+import { createUnavailableError, type AgencyGateway } from './agency-gateway.js';
+import { CircuitBreakers } from './circuit-breakers.js';
+import { HttpTransport, type HttpTransportOptions } from './http-transport.js';
+import { getOperationTarget } from './operation.js';
+
+interface HttpAgencyGatewayOptions extends HttpTransportOptions {
+  clock: Clock;
+  logger: FastifyBaseLogger;
+}
+
+export function createHttpAgencyGateway(options: HttpAgencyGatewayOptions): AgencyGateway {
+  const transport = new HttpTransport(options);
+  const breakers = new CircuitBreakers(options.clock);
+
+  return {
+    async call(operation, request) {
+      const agency = getOperationTarget(operation, request);
+      try {
+        return await breakers.execute(agency, () => transport.send(operation, request));
+      } catch (error) {
+        if (!isBrokenCircuitError(error)) {
+          options.logger.warn({ err: error, agency, path: operation.path }, 'gateway call failed');
+        }
+        throw createUnavailableError(agency);
+      }
+    },
+    isCircuitOpen: (target) => breakers.isOpen(target),
+    listUnavailableAgencies: () => AGENCY_IDS.filter((agency) => breakers.hasRecentOutage(agency)),
+    close: () => transport.close(),
+  };
+}

@@ -1,0 +1,18 @@
+import { normalizeCharacters } from './characters.js';
+
+/**
+ * Folds case, diacritics, tatweel, Arabic letter variants, hyphens and the Arabic article.
+ * Apply it to both the stored text and the query; no MySQL collation folds all of these.
+ */
+export function normalizeSearchText(input: string): string {
+  return normalizeCharacters(input)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\p{M}ـ]/gu, '')
+    .replaceAll('ة', 'ه')
+    .replaceAll('ى', 'ي')
+    .split(/[\s\p{Pd}]+/u)
+    .map((word) => word.replace(/^ال(?=..)/, ''))
+    .join(' ')
+    .trim();
+}

@@ -1,0 +1,22 @@
+import { Type, type Static } from 'typebox';
+import { AgencyId } from '../../schemas/agencies.js';
+import { Nullable } from '../../schemas/builders.js';
+import { PrayerDay } from '../prayer-times/gateway.js';
+import { User } from '../profile/schemas.js';
+import { WeatherHour } from '../weather/gateway.js';
+
+export const Home = Type.Object(
+  {
+    user: Nullable(User),
+    totalDueFils: Type.Integer(),
+    dueBillCount: Type.Integer(),
+    linkedAccountCount: Type.Integer(),
+    unreadCount: Type.Integer(),
+    prayerDays: Type.Array(PrayerDay, { description: 'Up to seven days, starting today.' }),
+    weather: Nullable(WeatherHour),
+    unavailableAgencies: Type.Array(AgencyId),
+    minimumAppVersion: Type.String(),
+  },
+  { title: 'Home' },
+);
+export type Home = Static<typeof Home>;

@@ -1,0 +1,44 @@
+import { ApiError } from '../../errors/api-error.js';
+
+interface AmountRange {
+  minimumFils: number;
+  maximumFils: number;
+}
+
+interface Debt {
+  amountDueFils: number;
+  allowsPartial: boolean;
+  minPartialFils: number | null;
+}
+
+export function validateAmountRange(
+  amountFils: number,
+  { minimumFils, maximumFils }: AmountRange,
+): void {
+  if (amountFils < minimumFils) {
+    const detail = `amountFils ${amountFils} is below minimumFils ${minimumFils}`;
+    throw new ApiError('amount_below_minimum', detail, { params: { minimumFils } });
+  }
+  if (amountFils > maximumFils) {
+    const detail = `amountFils ${amountFils} is above maximumFils ${maximumFils}`;
+    throw new ApiError('amount_above_maximum', detail, { params: { maximumFils } });
+  }
+}
+
+export function validateDebtAmount(
+  amountFils: number,
+  { amountDueFils, allowsPartial, minPartialFils }: Debt,
+): void {
+  if (amountDueFils === 0) {
+    throw new ApiError('item_already_paid', 'amountDueFils is 0');
+  }
+  if (!allowsPartial && amountFils < amountDueFils) {
+    const detail = `amountFils ${amountFils} is below amountDueFils ${amountDueFils}`;
+    throw new ApiError('partial_not_allowed', detail, { params: { amountDueFils } });
+  }
+  validateAmountRange(amountFils, {
+    // A balance below minPartialFils stays payable in full, or the debt could never be closed.
+    minimumFils: Math.min(minPartialFils ?? 1, amountDueFils),
+    maximumFils: amountDueFils,
+  });
+}

@@ -1,0 +1,42 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import fastifyPlugin from 'fastify-plugin';
+import { isConnectionError } from '../database/errors.js';
+import { ApiError } from '../errors/api-error.js';
+import type { ErrorCode } from '../errors/error-codes.js';
+import { PROBLEM_MEDIA_TYPE } from '../errors/problem.js';
+
+const ERROR_CODE_BY_FASTIFY_STATUS: Record<number, ErrorCode> = {
+  413: 'payload_too_large',
+  415: 'unsupported_media_type',
+};
+
+function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    const code = ERROR_CODE_BY_FASTIFY_STATUS[error.statusCode] ?? 'validation_failed';
+    return new ApiError(code, error.message);
+  }
+  request.log.error({ err: error }, 'request failed');
+  return isConnectionError(error)
+    ? new ApiError('service_unavailable', 'The database is unreachable')
+    : new ApiError('internal_error', `Request ${request.id} failed unexpectedly`);
+}
+
+export function sendProblem(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const apiError = error instanceof ApiError ? error : convertToApiError(error, request);
+  const problem = apiError.toProblem();
+  if (problem.params?.retryAfterSeconds !== undefined) {
+    reply.header('retry-after', problem.params.retryAfterSeconds);
+  }
+  reply.code(problem.status).type(PROBLEM_MEDIA_TYPE).send(problem);
+}
+
+export const errorsPlugin = fastifyPlugin(async (app) => {
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `No ${request.method} route matches the path`);
+  });
+});

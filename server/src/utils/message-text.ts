@@ -1,0 +1,13 @@
+import type { LocalizedText } from '../schemas/common.js';
+
+const amountFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
+
+export function formatAmount(amountFils: number): LocalizedText {
+  const dirhams = amountFormat.format(amountFils / 100);
+  return { ar: `${dirhams} د.إ`, en: `AED ${dirhams}` };
+}
+
+/** Keeps a number, plate or code left to right inside an Arabic sentence. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}

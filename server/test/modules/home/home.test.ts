@@ -1,0 +1,48 @@
+import { expect, it } from 'vitest';
+import { AGENCY_IDS } from '../../../src/schemas/agencies.js';
+import { createLinkedBill } from '../../support/payments.js';
+import { createApiClient, startTestServer } from '../../support/test-server.js';
+
+const server = await startTestServer();
+const { jobs } = server.app;
+
+it('gives a guest no personal data', async () => {
+  expect((await server.guest.get('/home')).body).toMatchObject({ user: null, totalDueFils: 0 });
+});
+
+it('rejects an expired token instead of answering as to a guest', async () => {
+  expect((await createApiClient(server.app, 'expired').get('/home')).status).toBe(401);
+});
+
+it('answers in full while every agency hangs', async () => {
+  const user = await server.signIn();
+  await createLinkedBill(server, user, { amountDueFils: 61_240 });
+  await createLinkedBill(server, user, { amountDueFils: 22_900 });
+  await jobs.runOnce('refresh-home-prayer-times');
+  await jobs.runOnce('refresh-home-weather');
+  for (const agency of AGENCY_IDS) {
+    server.simulator.faults.set(agency, { mode: 'timeout' });
+  }
+
+  const home = (await user.get('/home')).body;
+
+  expect(home).toMatchObject({ totalDueFils: 84_140, dueBillCount: 2 });
+  expect(home.weather.startsAt).toBe('2027-03-15T06:00:00.000Z');
+  expect(home.prayerDays[0].date).toBe('2027-03-15');
+});
+
+it('continues the prayer days into the next month', async () => {
+  server.clock.setTime('2027-03-31T18:00:00Z');
+  await jobs.runOnce('refresh-home-prayer-times');
+
+  expect((await server.guest.get('/home')).body.prayerDays[1].date).toBe('2027-04-01');
+});
+
+it('keeps the previous weather when a refresh fails', async () => {
+  await jobs.runOnce('refresh-home-weather');
+  server.simulator.faults.set('municipality', { mode: 'unavailable' });
+
+  await expect(jobs.runOnce('refresh-home-weather')).rejects.toThrow('municipality');
+
+  expect((await server.guest.get('/home')).body.weather).not.toBeNull();
+});
