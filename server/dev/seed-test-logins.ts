@@ -1,5 +1,6 @@
-import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { computeHmac } from '../src/utils/hmac.js';
+import { importModules } from '../src/utils/import-modules.js';
 import { deriveRecordId } from '../src/utils/record-id.js';
 import type { DevStack } from './stack.js';
 import { TEST_LOGINS, type TestLogin } from './test-logins.js';
@@ -7,7 +8,7 @@ import { TEST_LOGINS, type TestLogin } from './test-logins.js';
 /** The default export of each file in seeds/. It gives the test logins one area's records. */
 export type Seed = (stack: DevStack) => Promise<void>;
 
-const SEEDS_DIRECTORY_URL = new URL('seeds/', import.meta.url);
+const SEEDS_DIRECTORY = join(import.meta.dirname, 'seeds');
 
 export function getTestUserId(login: TestLogin): string {
   return deriveRecordId('test_login', 'dev', login.email);
@@ -35,9 +36,10 @@ export async function seedTestLogins(stack: DevStack): Promise<void> {
   }));
   await database.insertInto('users').values(users).execute();
 
-  for (const fileName of await readdir(SEEDS_DIRECTORY_URL)) {
-    const moduleUrl = new URL(fileName, SEEDS_DIRECTORY_URL);
-    const { default: seed } = (await import(moduleUrl.href)) as { default: Seed };
+  for (const { default: seed } of await importModules<{ default: Seed }>(
+    SEEDS_DIRECTORY,
+    /\.ts$/,
+  )) {
     await seed(stack);
   }
 }

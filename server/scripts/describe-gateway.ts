@@ -1,20 +1,12 @@
-import { readdir } from 'node:fs/promises';
-import { basename, join } from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { join } from 'node:path';
 import type { GatewayOperation } from '../src/gateway/operation.js';
+import { importModules } from '../src/utils/import-modules.js';
 
 const SOURCE_DIRECTORY = join(import.meta.dirname, '../src');
 
 /** Returns the named exports of every gateway.ts file. */
 async function importContractExports(): Promise<[name: string, value: object][]> {
-  const filePaths = await readdir(SOURCE_DIRECTORY, { recursive: true });
-  const modules = await Promise.all(
-    filePaths
-      .filter((filePath) => basename(filePath) === 'gateway.ts')
-      .sort()
-      .map((filePath) => pathToFileURL(join(SOURCE_DIRECTORY, filePath)).href)
-      .map((moduleUrl) => import(moduleUrl) as Promise<Record<string, object>>),
-  );
+  const modules = await importModules<Record<string, object>>(SOURCE_DIRECTORY, /^gateway\.ts$/);
   return modules.flatMap((contractModule) => Object.entries(contractModule));
 }
 

@@ -1,10 +1,9 @@
-import { join } from 'node:path';
-import autoload from '@fastify/autoload';
 import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import type { Dependencies } from './dependencies.js';
 import { authenticationPlugin } from './plugins/authentication.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
 import { jobsPlugin } from './plugins/jobs.js';
+import { modulesPlugin } from './plugins/modules.js';
 import { openApiPlugin } from './plugins/openapi.js';
 import { paymentHandlersPlugin } from './plugins/payment-handlers.js';
 import { publicDataPlugin } from './plugins/public-data.js';
@@ -14,9 +13,6 @@ import { securityHeadersPlugin } from './plugins/security-headers.js';
 import { validationPlugin } from './plugins/validation.js';
 
 const JSON_BODY_LIMIT_BYTES = 64 * 1024;
-
-/** The files of a module that default-export a Fastify plugin. */
-const MODULE_PLUGIN_PATTERN = /(routes|jobs|event-handlers|payment-handler)\.[jt]s$/;
 
 /** The hooks of `entryPlugins` run before all others, so they also apply to rejected requests. */
 export function buildApp(
@@ -46,10 +42,6 @@ export function buildApp(
   app.register(jobsPlugin);
   app.register(paymentHandlersPlugin);
 
-  app.register(autoload, {
-    dir: join(import.meta.dirname, 'modules'),
-    dirNameRoutePrefix: false,
-    matchFilter: MODULE_PLUGIN_PATTERN,
-  });
+  app.register(modulesPlugin);
   return app;
 }

@@ -1,7 +1,7 @@
-import autoload from '@fastify/autoload';
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import Fastify from 'fastify';
 import { validationPlugin } from '../../src/plugins/validation.js';
+import { importModules } from '../../src/utils/import-modules.js';
 import { Simulator, type SimulatorOptions } from './simulator.js';
 
 /** The default export of each `*routes.ts` file below this directory. */
@@ -20,12 +20,13 @@ export async function startSimulator(
   const server = Fastify({ forceCloseConnections: true, logger: { level: 'error' } });
   const simulator = new Simulator(server, options);
   await server.register(validationPlugin);
-  await server.register(autoload, {
-    dir: import.meta.dirname,
-    dirNameRoutePrefix: false,
-    matchFilter: /routes\.ts$/,
-    options: { simulator },
-  });
+  const routeModules = await importModules<{ default: SimulatorRoutes }>(
+    import.meta.dirname,
+    /routes\.ts$/,
+  );
+  for (const routeModule of routeModules) {
+    server.register(routeModule.default, { simulator });
+  }
   server.addHook('onClose', async () => options.storage?.close());
 
   const simulatorUrl = await server.listen({ host: '127.0.0.1', port: options.port ?? 0 });

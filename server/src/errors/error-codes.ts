@@ -33,6 +33,7 @@ export const STATUS_BY_ERROR_CODE = {
   item_already_paid: 409,
   payment_id_conflict: 409,
   payment_in_progress: 409,
+  quote_expired: 409,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

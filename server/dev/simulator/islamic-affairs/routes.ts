@@ -2,7 +2,6 @@ import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { listPrayerTimes, type PrayerDay } from '../../../src/modules/prayer-times/gateway.js';
-import type { Language } from '../../../src/schemas/common.js';
 import { addDaysToDate } from '../../../src/utils/city-date.js';
 import type { SimulatorRoutes } from '../start-simulator.js';
 
@@ -12,8 +11,8 @@ const calculationParameters = CalculationMethod.Dubai();
 // The library's own adjustment gives Asr two minutes after the official timetable.
 calculationParameters.methodAdjustments.asr = 1;
 
-function createHijriFormat(language: Language): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat(`${language}-AE`, {
+function createHijriFormat(locale: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(locale, {
     calendar: 'islamic-umalqura',
     numberingSystem: 'latn',
     dateStyle: 'long',
@@ -21,7 +20,7 @@ function createHijriFormat(language: Language): Intl.DateTimeFormat {
   });
 }
 
-const hijriFormats = { ar: createHijriFormat('ar'), en: createHijriFormat('en') };
+const hijriFormats = { ar: createHijriFormat('ar'), en: createHijriFormat('en-GB') };
 
 function calculatePrayerDay(date: string): PrayerDay {
   // adhan reads the date's local fields, and parseISO gives local midnight.

@@ -25,6 +25,7 @@ const paymentRoutes: FastifyPluginAsyncTypebox = async (app) => {
           'item_already_paid',
           'payment_id_conflict',
           'payment_in_progress',
+          'quote_expired',
           'agency_unavailable',
         ],
       },
