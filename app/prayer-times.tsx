@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { DaySelector } from '@/components/prayer-times/DaySelector';
+import { NextPrayerCard } from '@/components/prayer-times/NextPrayerCard';
+import { PrayerTimetable } from '@/components/prayer-times/PrayerTimetable';
+import { Button } from '@/components/ui/Button';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { usePrayerMonth } from '@/hooks/prayer-times/use-prayer-days';
+import { useLocale } from '@/hooks/use-locale';
+import { useToday } from '@/hooks/use-now';
+import { addDaysToDate } from '@/utils/city-date';
+
+export default function PrayerTimesScreen(): ReactElement {
+  const { t } = useLocale();
+  const [dayOffset, setDayOffset] = useState(0);
+  const date = addDaysToDate(useToday(), dayOffset);
+  const monthQuery = usePrayerMonth(date);
+  const day = monthQuery.data?.items.find((item) => item.date === date);
+
+  return (
+    <Screen
+      title={t('prayerTimes.title')}
+      onRefresh={monthQuery.refetch}
+      headerTrailing={
+        dayOffset !== 0 && (
+          <Button variant="link" label={t('common.today')} onPress={() => setDayOffset(0)} />
+        )
+      }
+    >
+      <NextPrayerCard />
+      <DaySelector
+        date={date}
+        hijriDate={day?.hijriDate}
+        onStep={(step) => setDayOffset(dayOffset + step)}
+      />
+      <QueryView query={monthQuery}>{() => day && <PrayerTimetable day={day} />}</QueryView>
+    </Screen>
+  );
+}

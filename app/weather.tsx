@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { HourlyForecast } from '@/components/weather/HourlyForecast';
+import { WeatherSummary } from '@/components/weather/WeatherSummary';
+import { useLocale } from '@/hooks/use-locale';
+import { useWeather } from '@/hooks/weather/use-weather';
+
+export default function WeatherScreen(): ReactElement {
+  const { t } = useLocale();
+  const weatherQuery = useWeather();
+  return (
+    <Screen title={t('weather.title')} onRefresh={weatherQuery.refetch}>
+      <QueryView query={weatherQuery}>
+        {(forecast) => (
+          <>
+            <WeatherSummary forecast={forecast} />
+            <SectionTitle title={t('weather.byHour')} />
+            <HourlyForecast forecast={forecast} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

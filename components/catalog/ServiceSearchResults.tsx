@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SERVICE_CATALOG } from '@/constants/service-catalog';
+import { useVisibleServices } from '@/hooks/catalog/use-visible-services';
+import { useLocale } from '@/hooks/use-locale';
+import { recentValuesStore } from '@/stores/recent-values-store';
+import { createServiceSearch } from '@/utils/service-search';
+import { CategoryGrid } from './CategoryGrid';
+import { ServiceList } from './ServiceList';
+
+export function ServiceSearchResults({ query }: { query: string }): ReactElement {
+  const { t } = useLocale();
+  const [searchServices] = useState(() => createServiceSearch(SERVICE_CATALOG));
+  const recentIds = useStore(recentValuesStore, (recentValues) => recentValues.serviceIds);
+  const matches = useVisibleServices(searchServices(query));
+  const recentServices = useVisibleServices(
+    recentIds.flatMap((id) => SERVICE_CATALOG.filter((service) => service.id === id)),
+  );
+
+  if (matches.length > 0) {
+    return <ServiceList services={matches} />;
+  }
+  return (
+    <>
+      {query !== '' && (
+        <Notice tone="neutral" icon="search-off" message={t('catalog.noResults', { query })} />
+      )}
+      {query === '' && recentServices.length > 0 && (
+        <>
+          <SectionTitle title={t('catalog.recentlyUsed')} />
+          <ServiceList services={recentServices} />
+        </>
+      )}
+      <SectionTitle title={t('catalog.browseCategories')} />
+      <CategoryGrid />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Typography } from '@/components/ui/Typography';
+import { AGENCY_ICONS } from '@/constants/agencies';
+import { useLocale } from '@/hooks/use-locale';
+import { useTheme } from '@/hooks/use-theme';
+import { getItemSubtitle, getItemTitle } from '@/services/payment-text';
+import { sumAmountsFils, type CheckoutItem } from '@/utils/checkout-items';
+
+export function PaymentItems({ items }: { items: CheckoutItem[] }): ReactElement {
+  const { tw } = useTheme();
+  const { t, formatAmount } = useLocale();
+  return (
+    <RowGroup>
+      {items.map((item) => (
+        <ListRow
+          key={`${item.kind}:${item.refId}`}
+          icon={AGENCY_ICONS[item.agency]}
+          title={getItemTitle(item, t)}
+          subtitle={getItemSubtitle(item, t)}
+          trailing={<Typography weight="semibold">{formatAmount(item.amountFils)}</Typography>}
+        />
+      ))}
+      <View accessible style={tw('flex-row flex-wrap justify-between gap-x-3 px-3.5 py-2.5')}>
+        <Typography variant="section">{t('payments.total')}</Typography>
+        <Typography variant="section">{formatAmount(sumAmountsFils(items))}</Typography>
+      </View>
+    </RowGroup>
+  );
+}

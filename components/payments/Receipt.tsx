@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { IconBubble } from '@/components/ui/IconBubble';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Typography } from '@/components/ui/Typography';
+import { PAYMENT_STATUS_STYLES } from '@/constants/payment-status';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLocale } from '@/hooks/use-locale';
+import { useTheme } from '@/hooks/use-theme';
+import { getCardBrandName } from '@/services/payment-text';
+import type { Schema } from '@/types/api';
+import { PaymentItems } from './PaymentItems';
+
+export function Receipt({ payment }: { payment: Schema<'Payment'> }): ReactElement {
+  const { tw } = useTheme();
+  const { t, formatAmount, formatDateTime } = useLocale();
+  const { status, failureCode, receiptNumber, cardBrand, cardLast4 } = payment;
+  const { icon, tone } = PAYMENT_STATUS_STYLES[status];
+  const title = t(`payments.statusTitles.${status}`);
+  useAnnouncement(title);
+
+  return (
+    <>
+      <View style={tw('items-center gap-1 pt-6')}>
+        <IconBubble isLarge name={icon} tone={tone} />
+        <Typography variant="section" role="heading" className="pt-2 text-center">
+          {title}
+        </Typography>
+        <Typography variant="amount" className="text-center">
+          {formatAmount(payment.totalFils)}
+        </Typography>
+      </View>
+      {failureCode && <Notice tone={tone} message={t(`payments.failures.${failureCode}`)} />}
+      <PaymentItems items={payment.items} />
+      <RowGroup>
+        {receiptNumber !== null && (
+          <DetailRow isReference label={t('payments.receipt.number')} value={receiptNumber} />
+        )}
+        <DetailRow
+          label={status === 'succeeded' ? t('payments.receipt.paidOn') : t('payments.receipt.date')}
+          value={formatDateTime(payment.createdAt)}
+        />
+        {cardBrand !== null && cardLast4 !== null && (
+          <DetailRow
+            label={t('payments.receipt.card')}
+            value={t('payments.receipt.cardEnding', {
+              brand: getCardBrandName(cardBrand, t),
+              last4: cardLast4,
+            })}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+export const EMERGENCY_NUMBERS = [
+  { id: 'police', phoneNumber: '999', icon: 'local-police' },
+  { id: 'ambulance', phoneNumber: '998', icon: 'medical-services' },
+  { id: 'fire', phoneNumber: '997', icon: 'local-fire-department' },
+  { id: 'utility', phoneNumber: '991', icon: 'bolt' },
+] as const;
+
+export const POLICE_NON_EMERGENCY_NUMBER = '901';

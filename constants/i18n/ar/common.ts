@@ -1,0 +1,42 @@
+import type { ArabicDictionary } from '../arabic-dictionary';
+import type { common as english } from '../en/common';
+
+export const common: ArabicDictionary<typeof english> = {
+  appName: 'ليوان',
+  back: 'رجوع',
+  close: 'إغلاق',
+  cancel: 'إلغاء',
+  done: 'تم',
+  save: 'حفظ',
+  delete: 'حذف',
+  retry: 'إعادة المحاولة',
+  view: 'عرض',
+  search: 'بحث',
+  clearSearch: 'مسح البحث',
+  choose: 'اختر',
+  call: 'اتصال',
+  route: 'الاتجاهات',
+  today: 'اليوم',
+  loading: 'جارٍ التحميل',
+  currency: 'د.إ',
+  copy: 'نسخ {{label}}',
+  copied: 'تم النسخ',
+  openSettings: 'فتح الإعدادات',
+  settingsUnavailable: 'افتح إعدادات هاتفك واختر ليوان.',
+  callUnavailable:
+    'لا يمكن إجراء مكالمات من هذا الجهاز. اتصل بالرقم {{phoneNumber, ltr}} من هاتف آخر.',
+  routeUnavailable: 'تعذّر فتح الاتجاهات في تطبيق الخرائط.',
+  minutes_zero: '{{count}} دقيقة',
+  minutes_one: 'دقيقة واحدة',
+  minutes_two: 'دقيقتين',
+  minutes_few: '{{count}} دقائق',
+  minutes_many: '{{count}} دقيقة',
+  minutes_other: '{{count}} دقيقة',
+  tabs: {
+    index: 'الرئيسية',
+    bills: 'الفواتير',
+    nearby: 'بالقرب',
+    inbox: 'الإشعارات',
+    profile: 'حسابي',
+  },
+};

@@ -1,0 +1,15 @@
+export { agencies } from './agencies';
+export { auth } from './auth';
+export { bills } from './bills';
+export { catalog } from './catalog';
+export { common } from './common';
+export { emergency } from './emergency';
+export { errors } from './errors';
+export { home } from './home';
+export { linkedAccounts } from './linked-accounts';
+export { numbers } from './numbers';
+export { payments } from './payments';
+export { prayerTimes } from './prayer-times';
+export { reminders } from './reminders';
+export { states } from './states';
+export { weather } from './weather';

@@ -1,0 +1,20 @@
+export const catalog = {
+  categories: {
+    utilities: 'Utilities & Bills',
+    driving: 'Driving',
+    transport: 'Transport',
+    general: 'General',
+    islam: 'Islam',
+    health: 'Health',
+    visas: 'Visas',
+    housing: 'Housing',
+    justice: 'Security & Justice',
+    education: 'Education',
+    business: 'Business',
+  },
+  partlyUnavailable: 'Some services unavailable',
+  searchServices: 'Search services',
+  recentlyUsed: 'Recently used',
+  browseCategories: 'Browse by category',
+  noResults: 'No service matches “{{query}}”. Try another word, or a category below.',
+} as const;

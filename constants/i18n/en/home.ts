@@ -1,0 +1,16 @@
+export const home = {
+  greetings: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  namedGreeting: '{{greeting}}, {{name}}',
+  totalDue_one: 'Total due · {{count}} bill',
+  totalDue_other: 'Total due · {{count}} bills',
+  payAll: 'Pay all',
+  nothingDue: 'Nothing is due right now',
+  leftOut: 'Left out, because the service is temporarily unavailable: {{agencies}}',
+  signInInvitation: 'Sign in to see what is due and pay it in one go.',
+  linkInvitation: 'Link an account to see your bills here.',
+  services: 'Services',
+} as const;

@@ -1,0 +1,15 @@
+export const states = {
+  offline: "You're offline",
+  offlineMessage: 'This will load when you are back online.',
+  offlineWrite: 'Connect to the internet to continue.',
+  unavailable: 'Service temporarily unavailable',
+  unavailableMessage: 'We will keep trying. Other services work as usual.',
+  failed: "Couldn't load this",
+  notRefreshed: "Couldn't refresh",
+  lastUpdated: '{{reason}}. Last updated {{time}}',
+  notFoundTitle: "This page isn't here",
+  notFoundMessage: 'The link may be out of date. Every service is on Home.',
+  goHome: 'Go to Home',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your records and payments are not affected.',
+} as const;

@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+import type { Dependencies } from '@/services/create-dependencies';
+
+export const DependenciesContext = createContext<Dependencies | null>(null);
+
+export function useDependencies(): Dependencies {
+  const dependencies = use(DependenciesContext);
+  if (!dependencies) {
+    throw new Error('useDependencies was called outside AppRoot');
+  }
+  return dependencies;
+}

@@ -1,0 +1,27 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { showNotificationsInForeground, syncReminders } from '@/services/reminder-scheduler';
+import { personalReminderStore } from '@/stores/reminder-store';
+import { usePrayerReminders } from '../prayer-times/use-prayer-reminders';
+import { useLocale } from '../use-locale';
+
+/** Keeps the phone's schedule current, and refills it on each return to the foreground. */
+export function useReminderSync(): void {
+  const locale = useLocale();
+  const prayerReminders = usePrayerReminders();
+  const personalReminders = useStore(personalReminderStore, (state) => state.reminders);
+
+  useEffect(() => showNotificationsInForeground(), []);
+
+  useEffect(() => {
+    function syncAllReminders(): void {
+      // Without a timetable, a sync would cancel the prayer reminders already scheduled.
+      if (prayerReminders) {
+        void syncReminders([...prayerReminders, ...personalReminders], locale);
+      }
+    }
+    syncAllReminders();
+    return focusManager.subscribe(syncAllReminders);
+  }, [prayerReminders, personalReminders, locale]);
+}

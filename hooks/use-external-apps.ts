@@ -1,0 +1,42 @@
+import { Linking, Platform } from 'react-native';
+import { showToast } from '@/stores/toast-store';
+import type { Coordinates } from '@/types/map';
+import { useLocale } from './use-locale';
+
+interface ExternalApps {
+  dialNumber: (phoneNumber: string) => void;
+  /** Opens driving directions in the phone's map app. */
+  openDirections: (destination: Coordinates) => void;
+  openSettings: () => void;
+}
+
+async function launchApp(launch: () => Promise<unknown>, failureMessage: string): Promise<void> {
+  try {
+    await launch();
+  } catch {
+    showToast(failureMessage, 'danger');
+  }
+}
+
+function getDirectionsUrl({ lat, lng }: Coordinates): string {
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=d`
+    : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}&travelmode=driving`;
+}
+
+export function useExternalApps(): ExternalApps {
+  const { t } = useLocale();
+  return {
+    dialNumber: (phoneNumber) => {
+      const url = `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
+      void launchApp(() => Linking.openURL(url), t('common.callUnavailable', { phoneNumber }));
+    },
+    openDirections: (destination) => {
+      const url = getDirectionsUrl(destination);
+      void launchApp(() => Linking.openURL(url), t('common.routeUnavailable'));
+    },
+    openSettings: () => {
+      void launchApp(() => Linking.openSettings(), t('common.settingsUnavailable'));
+    },
+  };
+}

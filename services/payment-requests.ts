@@ -1,0 +1,57 @@
+import { checkoutStore } from '@/stores/checkout-store';
+import type { Schema } from '@/types/api';
+import { getResponseBody, type ApiClient } from './api-client';
+import { ApiError, getErrorCode } from './api-error';
+
+export type PaymentOutcome =
+  | { type: 'final'; payment: Schema<'Payment'> }
+  /** The server refused the request and stored nothing. */
+  | { type: 'rejected'; error: ApiError }
+  /** The server has no payment with this id. A delayed request can still create it. */
+  | { type: 'not_received' }
+  | { type: 'pending' }
+  /** No usable response arrived, so the card may or may not have been charged. */
+  | { type: 'unknown' };
+
+function getOutcomeOfPayment(payment: Schema<'Payment'>): PaymentOutcome {
+  return payment.status === 'pending' ? { type: 'pending' } : { type: 'final', payment };
+}
+
+/** Any other server error can occur after the charge. */
+function isRejection(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    (error.code === 'agency_unavailable' || (error.problem.status ?? 500) < 500)
+  );
+}
+
+/** Stores that the payment is in flight before sending it, so that a restart resumes it. */
+export async function submitPayment(
+  client: ApiClient,
+  paymentId: string,
+  card: Schema<'Card'>,
+): Promise<PaymentOutcome> {
+  const items = checkoutStore
+    .getState()
+    .items.map(({ kind, refId, amountFils }) => ({ kind, refId, amountFils }));
+  await checkoutStore.setState({ isAwaitingResult: true });
+  try {
+    const body = { id: paymentId, items, card };
+    return getOutcomeOfPayment(await getResponseBody(client.POST('/payments', { body })));
+  } catch (error) {
+    // A delayed earlier request took this id, so the result to wait for is that payment's.
+    if (getErrorCode(error) === 'payment_id_conflict') {
+      return { type: 'pending' };
+    }
+    return isRejection(error) ? { type: 'rejected', error } : { type: 'unknown' };
+  }
+}
+
+export async function fetchPaymentOutcome(client: ApiClient, id: string): Promise<PaymentOutcome> {
+  try {
+    const params = { path: { id } };
+    return getOutcomeOfPayment(await getResponseBody(client.GET('/payments/{id}', { params })));
+  } catch (error) {
+    return getErrorCode(error) === 'not_found' ? { type: 'not_received' } : { type: 'unknown' };
+  }
+}

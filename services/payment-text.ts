@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+import { getCardBrandKey } from '@/utils/card';
+import { isolateLeftToRight } from '@/utils/characters';
+import type { CheckoutItem } from '@/utils/checkout-items';
+
+export function getItemTitle({ kind, agency }: CheckoutItem, t: TFunction): string {
+  if (kind === 'renewal') {
+    return agency === 'transport'
+      ? t('payments.itemTitles.vehicleRenewal')
+      : t('payments.itemTitles.licenceRenewal');
+  }
+  return t(`payments.itemTitles.${kind}`, { agency: t(`agencies.${agency}`) });
+}
+
+export function getItemSubtitle({ kind, subject, isPartial }: CheckoutItem, t: TFunction): string {
+  if (subject === null) {
+    return '';
+  }
+  if (kind !== 'bill' && kind !== 'topup') {
+    return isolateLeftToRight(subject);
+  }
+  const account = t('payments.account', { accountNumber: subject });
+  return isPartial ? `${account}\n${t('payments.partialPayment')}` : account;
+}
+
+export function getCardBrandName(brand: string, t: TFunction): string {
+  return t(`payments.cardBrands.${getCardBrandKey(brand)}`);
+}

@@ -1,0 +1,28 @@
+import type { IconName } from './icons';
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface MapPin extends Coordinates {
+  id: string;
+  label: string;
+  icon: IconName;
+  isSelected?: boolean;
+}
+
+export interface MapRegion {
+  center: Coordinates;
+  latSpan: number;
+  lngSpan: number;
+}
+
+/** A map fills its parent, and moves when `region` changes. */
+export interface MapProps {
+  region: MapRegion;
+  pins: MapPin[];
+  userPosition?: Coordinates | null;
+  onPinPress?: (pinId: string) => void;
+  onMapPress?: (coordinates: Coordinates) => void;
+}
