@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { notificationAsync } from 'expo-haptics';
+import { TEST_CARD_NUMBERS } from '@/server/dev/test-cards';
+import { backend, launchApp, restartApp } from '../support/app';
+import { createUserWithBill, listPayments } from '../support/bills';
+import { failRequest, interceptRequests, sentRequests, setOnline } from '../support/network';
+import { fillCard, fillField, payByCard, pressButton, pressControl } from '../support/user-actions';
+
+async function openCardSheet() {
+  const user = await createUserWithBill();
+  await launchApp({ route: '/bills', user });
+  await pressControl('checkbox', /Electricity and water/);
+  await pressButton(/^Pay 1 bill/);
+  return user;
+}
+
+function findReceipt() {
+  return screen.findByRole('heading', { name: 'Payment complete' });
+}
+
+it.each([
+  ['Card number', '4242 4242 4242 4241', /^Check the card number/],
+  ['Expiry date', '13/39', /^Enter the month and year/],
+  ['Expiry date', '01/20', /^This card has expired/],
+  ['Security code', '12', /^Enter the 3 digits on the back/],
+])('keeps %s "%s" in its field, with the reason', async (label, text, expectedMessage) => {
+  await openCardSheet();
+  await fillCard();
+
+  await fillField(label, text);
+  await pressButton(/^Pay AED/);
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+});
+
+it('sends one request for a double tap on Pay', async () => {
+  await openCardSheet();
+  await fillCard();
+
+  const payButton = screen.getByRole('button', { name: /^Pay AED/ });
+  fireEvent.press(payButton);
+  fireEvent.press(payButton);
+
+  await findReceipt();
+  expect(sentRequests.filter((request) => request === 'POST /payments')).toHaveLength(1);
+});
+
+it('copies the receipt number', async () => {
+  const user = await openCardSheet();
+  await payByCard();
+
+  await pressButton('Copy Receipt number');
+
+  expect(setStringAsync).toHaveBeenCalledWith((await listPayments(user))[0].receiptNumber);
+});
+
+it('succeeds under a new payment id after a declined card, with a haptic for each result', async () => {
+  const user = await openCardSheet();
+  await payByCard(TEST_CARD_NUMBERS.declined);
+  await screen.findByText(/^Your bank declined this card/);
+
+  await payByCard();
+
+  await findReceipt();
+  expect(await listPayments(user)).toMatchObject([{ status: 'succeeded' }, { status: 'failed' }]);
+  expect(jest.mocked(notificationAsync).mock.calls).toEqual([['error'], ['success']]);
+});
+
+it('says that a bill was paid elsewhere, and refreshes the list', async () => {
+  const user = await openCardSheet();
+  const [bill] = (await backend.callApi(user, 'GET', '/bills')).items;
+  await backend.callApi(user, 'POST', '/payments', {
+    id: randomUUID(),
+    items: [{ kind: 'bill', refId: bill.id, amountFils: bill.amountDueFils }],
+    card: { number: TEST_CARD_NUMBERS.succeeds, expiryMonth: 12, expiryYear: 2039, cvc: '123' },
+  });
+
+  await payByCard();
+
+  expect(await screen.findByText(/is already paid. You were not charged/)).toBeVisible();
+  await pressButton('Go back');
+  expect(await screen.findByText('Paid')).toBeVisible();
+});
+
+it('ends in one receipt when the response is lost and the app restarts', async () => {
+  const user = await openCardSheet();
+  await backend.setFault('payments', 'drop_response');
+  await payByCard();
+  await screen.findByText('Confirming your payment');
+
+  await restartApp();
+  expect(await screen.findByText(/^There is no need to pay again/)).toBeVisible();
+  await backend.clearFaults();
+
+  await findReceipt();
+  expect(await listPayments(user)).toMatchObject([{ status: 'succeeded' }]);
+});
+
+it('ends in a clear failure when the gateway never received the charge', async () => {
+  await openCardSheet();
+  await backend.setFault('payments', 'unavailable');
+  await payByCard();
+  await screen.findByText('Confirming your payment');
+
+  await backend.clearFaults();
+
+  expect(await screen.findByText(/^The payment did not go through/)).toBeVisible();
+});
+
+describe('when the connection drops just before Pay', () => {
+  async function payWithoutConnection() {
+    const user = await openCardSheet();
+    const droppedBodies = [];
+    interceptRequests(async (request) => {
+      if (request.url.endsWith('/payments')) {
+        droppedBodies.push(await request.json());
+      }
+      return failRequest();
+    });
+    await payByCard();
+    await screen.findByText(/^The connection dropped/);
+    setOnline(true);
+    await screen.findByText(/^Your payment did not reach us/);
+    return { user, droppedPaymentId: droppedBodies[0].id };
+  }
+
+  it('does not replay the payment once online', async () => {
+    const { user } = await payWithoutConnection();
+
+    expect(await listPayments(user)).toEqual([]);
+  });
+
+  it('offers the typed card again under the same payment id', async () => {
+    const { user, droppedPaymentId } = await payWithoutConnection();
+
+    await pressButton(/^Pay AED/);
+
+    await findReceipt();
+    expect(await listPayments(user)).toMatchObject([{ id: droppedPaymentId }]);
+  });
+});
