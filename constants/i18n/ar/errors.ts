@@ -1,3 +1,11 @@
+import { recordsErrors } from './groups/records-errors';
+import { submissionsErrors } from './groups/submissions-errors';
+import { familyErrors } from './groups/family-errors';
+import { placesErrors } from './groups/places-errors';
+import { pushErrors } from './groups/push-errors';
+import { accountErrors } from './groups/account-errors';
+import { drivingErrors } from './groups/driving-errors';
+import { payablesErrors } from './groups/payables-errors';
 import type { ArabicDictionary } from '../arabic-dictionary';
 import type { errors as english } from '../en/errors';
 
@@ -36,4 +44,12 @@ export const errors: ArabicDictionary<typeof english> = {
   payment_id_conflict: 'وصلتنا أولًا دفعة سابقة لك، ولم يُخصم مبلغ هذه الدفعة.',
   payment_in_progress: 'هناك دفعة أخرى لهذا البند قيد التأكيد. لم يُخصم المبلغ مرة ثانية.',
   quote_expired: 'انتهت صلاحية هذا السعر ولم يُخصم أي مبلغ. ارجع للحصول على سعر جديد.',
+  ...payablesErrors,
+  ...drivingErrors,
+  ...accountErrors,
+  ...pushErrors,
+  ...placesErrors,
+  ...familyErrors,
+  ...submissionsErrors,
+  ...recordsErrors,
 };

@@ -1,3 +1,11 @@
+import { recordsErrors } from './groups/records-errors';
+import { submissionsErrors } from './groups/submissions-errors';
+import { familyErrors } from './groups/family-errors';
+import { placesErrors } from './groups/places-errors';
+import { pushErrors } from './groups/push-errors';
+import { accountErrors } from './groups/account-errors';
+import { drivingErrors } from './groups/driving-errors';
+import { payablesErrors } from './groups/payables-errors';
 import type { ErrorCode } from '@/types/api';
 
 export const errors = {
@@ -36,4 +44,12 @@ export const errors = {
   payment_in_progress:
     'Another payment for this is still being confirmed. You were not charged again.',
   quote_expired: 'This price is no longer valid. You were not charged. Go back for a new one.',
+  ...payablesErrors,
+  ...drivingErrors,
+  ...accountErrors,
+  ...pushErrors,
+  ...placesErrors,
+  ...familyErrors,
+  ...submissionsErrors,
+  ...recordsErrors,
 } satisfies Record<ErrorCode, string>;

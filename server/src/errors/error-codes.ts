@@ -1,3 +1,11 @@
+import { RECORDS_ERROR_CODES } from './codes/records.js';
+import { SUBMISSIONS_ERROR_CODES } from './codes/submissions.js';
+import { FAMILY_ERROR_CODES } from './codes/family.js';
+import { PLACES_ERROR_CODES } from './codes/places.js';
+import { PUSH_ERROR_CODES } from './codes/push.js';
+import { ACCOUNT_ERROR_CODES } from './codes/account.js';
+import { DRIVING_ERROR_CODES } from './codes/driving.js';
+import { PAYABLES_ERROR_CODES } from './codes/payables.js';
 /** Every error code of the API with its HTTP status. The app must translate each one. */
 export const STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
@@ -34,6 +42,14 @@ export const STATUS_BY_ERROR_CODE = {
   payment_id_conflict: 409,
   payment_in_progress: 409,
   quote_expired: 409,
+  ...PAYABLES_ERROR_CODES,
+  ...DRIVING_ERROR_CODES,
+  ...ACCOUNT_ERROR_CODES,
+  ...PUSH_ERROR_CODES,
+  ...PLACES_ERROR_CODES,
+  ...FAMILY_ERROR_CODES,
+  ...SUBMISSIONS_ERROR_CODES,
+  ...RECORDS_ERROR_CODES,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -1,0 +1,1 @@
+export const DRIVING_ERROR_CODES = {} as const;

@@ -1,0 +1,1 @@
+export const FAMILY_ERROR_CODES = {} as const;

@@ -1,0 +1,1 @@
+export const PAYABLES_ERROR_CODES = {} as const;

@@ -1,0 +1,1 @@
+export const RECORDS_ERROR_CODES = {} as const;

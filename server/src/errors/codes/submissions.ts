@@ -1,0 +1,1 @@
+export const SUBMISSIONS_ERROR_CODES = {} as const;
