@@ -1,1 +1,1 @@
-export {};
+export { lookup } from '../lookup';
