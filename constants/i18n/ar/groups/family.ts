@@ -1,1 +1,1 @@
-export {};
+export { deviceCalendar } from '../device-calendar';
