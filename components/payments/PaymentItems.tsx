@@ -1,27 +1,42 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Typography } from '@/components/ui/Typography';
 import { AGENCY_ICONS } from '@/constants/agencies';
 import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
+import type { ReceiptDetail } from '@/services/payment-details';
 import { getItemSubtitle, getItemTitle } from '@/services/payment-text';
 import { sumAmountsFils, type CheckoutItem } from '@/utils/checkout-items';
 
-export function PaymentItems({ items }: { items: CheckoutItem[] }): ReactElement {
+interface PaymentItemsProps<Item> {
+  items: Item[];
+  /** Returns the rows that follow an item. */
+  listDetails?: (item: Item) => ReceiptDetail[];
+}
+
+export function PaymentItems<Item extends CheckoutItem>({
+  items,
+  listDetails,
+}: PaymentItemsProps<Item>): ReactElement {
   const { tw } = useTheme();
   const { t, formatAmount } = useLocale();
   return (
     <RowGroup>
       {items.map((item) => (
-        <ListRow
-          key={`${item.kind}:${item.refId}`}
-          icon={AGENCY_ICONS[item.agency]}
-          title={getItemTitle(item, t)}
-          subtitle={getItemSubtitle(item, t)}
-          trailing={<Typography weight="semibold">{formatAmount(item.amountFils)}</Typography>}
-        />
+        <View key={`${item.kind}:${item.refId}`}>
+          <ListRow
+            icon={AGENCY_ICONS[item.agency]}
+            title={getItemTitle(item, t)}
+            subtitle={getItemSubtitle(item, t)}
+            trailing={<Typography weight="semibold">{formatAmount(item.amountFils)}</Typography>}
+          />
+          {listDetails?.(item).map((detail) => (
+            <DetailRow key={detail.label} {...detail} />
+          ))}
+        </View>
       ))}
       <View accessible style={tw('flex-row flex-wrap justify-between gap-x-3 px-3.5 py-2.5')}>
         <Typography variant="section">{t('payments.total')}</Typography>

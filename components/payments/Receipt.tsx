@@ -9,14 +9,15 @@ import { PAYMENT_STATUS_STYLES } from '@/constants/payment-status';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
-import { getCardBrandName } from '@/services/payment-text';
+import { listItemDetails, listPaymentDetails } from '@/services/payment-details';
 import type { Schema } from '@/types/api';
 import { PaymentItems } from './PaymentItems';
 
 export function Receipt({ payment }: { payment: Schema<'Payment'> }): ReactElement {
   const { tw } = useTheme();
-  const { t, formatAmount, formatDateTime } = useLocale();
-  const { status, failureCode, receiptNumber, cardBrand, cardLast4 } = payment;
+  const locale = useLocale();
+  const { t, formatAmount } = locale;
+  const { status, failureCode } = payment;
   const { icon, tone } = PAYMENT_STATUS_STYLES[status];
   const title = t(`payments.statusTitles.${status}`);
   useAnnouncement(title);
@@ -33,24 +34,11 @@ export function Receipt({ payment }: { payment: Schema<'Payment'> }): ReactEleme
         </Typography>
       </View>
       {failureCode && <Notice tone={tone} message={t(`payments.failures.${failureCode}`)} />}
-      <PaymentItems items={payment.items} />
+      <PaymentItems items={payment.items} listDetails={(item) => listItemDetails(item, locale)} />
       <RowGroup>
-        {receiptNumber !== null && (
-          <DetailRow isReference label={t('payments.receipt.number')} value={receiptNumber} />
-        )}
-        <DetailRow
-          label={status === 'succeeded' ? t('payments.receipt.paidOn') : t('payments.receipt.date')}
-          value={formatDateTime(payment.createdAt)}
-        />
-        {cardBrand !== null && cardLast4 !== null && (
-          <DetailRow
-            label={t('payments.receipt.card')}
-            value={t('payments.receipt.cardEnding', {
-              brand: getCardBrandName(cardBrand, t),
-              last4: cardLast4,
-            })}
-          />
-        )}
+        {listPaymentDetails(payment, locale).map((detail) => (
+          <DetailRow key={detail.label} {...detail} />
+        ))}
       </RowGroup>
     </>
   );
