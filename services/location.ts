@@ -1,0 +1,24 @@
+import { Accuracy, getCurrentPositionAsync } from 'expo-location';
+import { SECOND_MS } from '@/constants/time';
+import type { Coordinates } from '@/types/map';
+
+const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
+
+/** Rejects after POSITION_TIMEOUT_MS, because expo-location has no timeout of its own. */
+export async function readCurrentPosition(): Promise<Coordinates> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(
+      () => reject(new Error(`No position arrived within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
+  });
+  // Closing Android's settings dialog refocuses the app, which would refetch and open it again.
+  const options = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
+  try {
+    const { coords } = await Promise.race([getCurrentPositionAsync(options), timeout]);
+    return { lat: coords.latitude, lng: coords.longitude };
+  } finally {
+    clearTimeout(timer);
+  }
+}
