@@ -11,7 +11,10 @@ interface LocationNoticeProps {
 }
 
 /** Says why there is no position and offers the next step. With a position it renders nothing. */
-export function LocationNotice({ location, explanation }: LocationNoticeProps): ReactElement | null {
+export function LocationNotice({
+  location,
+  explanation,
+}: LocationNoticeProps): ReactElement | null {
   const { t } = useLocale();
   switch (location.status) {
     case 'available':
