@@ -1,5 +1,7 @@
 import { join } from 'node:path';
+import type { GatewayEventType } from '../src/gateway/event.js';
 import type { GatewayOperation } from '../src/gateway/operation.js';
+import { listGatewayEvents } from '../src/modules/gateway-events/gateway.js';
 import { importModules } from '../src/utils/import-modules.js';
 
 const SOURCE_DIRECTORY = join(import.meta.dirname, '../src');
@@ -12,6 +14,10 @@ async function importContractExports(): Promise<[name: string, value: object][]>
 
 function isOperation(value: unknown): value is GatewayOperation {
   return value instanceof Object && 'method' in value && 'path' in value;
+}
+
+function isEventType(value: unknown): value is GatewayEventType {
+  return value instanceof Object && 'type' in value && 'payload' in value;
 }
 
 function describeRequest({ method, request }: GatewayOperation): object {
@@ -49,10 +55,14 @@ function describeOperation(operationId: string, operation: GatewayOperation): ob
 
 export async function describeGateway(): Promise<object> {
   const paths: Record<string, Record<string, object>> = {};
-  for (const [name, value] of await importContractExports()) {
+  const contractExports = await importContractExports();
+  const eventTypes = contractExports.map(([, value]) => value).filter(isEventType);
+  for (const [name, value] of contractExports) {
     if (isOperation(value)) {
       const method = value.method.toLowerCase();
-      paths[value.path] = { ...paths[value.path], [method]: describeOperation(name, value) };
+      const extensions = value.path === listGatewayEvents.path && { 'x-event-types': eventTypes };
+      const description = { ...describeOperation(name, value), ...extensions };
+      paths[value.path] = { ...paths[value.path], [method]: description };
     }
   }
   return {

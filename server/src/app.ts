@@ -2,6 +2,7 @@ import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync }
 import type { Dependencies } from './dependencies.js';
 import { authenticationPlugin } from './plugins/authentication.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
+import { gatewayEventsPlugin } from './plugins/gateway-events.js';
 import { jobsPlugin } from './plugins/jobs.js';
 import { modulesPlugin } from './plugins/modules.js';
 import { openApiPlugin } from './plugins/openapi.js';
@@ -41,6 +42,7 @@ export function buildApp(
   app.register(publicDataPlugin);
   app.register(jobsPlugin);
   app.register(paymentHandlersPlugin);
+  app.register(gatewayEventsPlugin);
 
   app.register(modulesPlugin);
   return app;

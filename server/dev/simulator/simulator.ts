@@ -7,6 +7,7 @@ import type { PaymentFailureCode, PaymentKind } from '../../src/modules/payments
 import type { GatewayTarget } from '../../src/schemas/agencies.js';
 import { getCityDate } from '../../src/utils/city-date.js';
 import type { Clock } from '../../src/utils/time.js';
+import { EventLog } from './event-log.js';
 import { replyWithFault, type Fault, type NO_RESPONSE } from './faults.js';
 import { StateTable, type StateStorage } from './state-table.js';
 
@@ -31,6 +32,7 @@ export interface SimulatorOptions {
 /** The state and mechanisms that the simulated agencies share. */
 export class Simulator {
   readonly clock: Clock;
+  readonly events: EventLog;
   readonly faults = new Map<GatewayTarget, Fault>();
   readonly creditHandlers = new Map<PaymentKind, CreditHandler>();
   readonly messages: RecordedMessage[] = [];
@@ -42,6 +44,7 @@ export class Simulator {
     private readonly options: SimulatorOptions,
   ) {
     this.clock = options.clock;
+    this.events = new EventLog(this.getTable('gateway_events'));
   }
 
   /** Serves `operation`, subject to the fault set for its agency. */

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { searchBills } from '../../../src/modules/bills/gateway.js';
+import { billIssued, searchBills } from '../../../src/modules/bills/gateway.js';
 import { findAccount } from '../../../src/modules/linked-accounts/gateway.js';
 import { Provider } from '../../../src/schemas/agencies.js';
 import type { SimulatorRoutes } from '../start-simulator.js';
@@ -8,6 +8,7 @@ import {
   createProviderAccount,
   findProviderAccount,
   NewBill,
+  saveProviderAccount,
 } from './accounts.js';
 import { createBillCreditHandler } from './bill-credits.js';
 
@@ -27,6 +28,13 @@ const accountRoutes: SimulatorRoutes = async (server, { simulator }) => {
       (accountNumber) => findProviderAccount(simulator, { provider, accountNumber })?.bills ?? [],
     ),
   }));
+
+  simulator.events.onPublish(billIssued, (bill) => {
+    const { provider, accountNumber, agencyReference } = bill;
+    const bills = findProviderAccount(simulator, bill)?.bills ?? [];
+    const otherBills = bills.filter((other) => other.agencyReference !== agencyReference);
+    saveProviderAccount(simulator, { provider, accountNumber, bills: [...otherBills, bill] });
+  });
 
   server.post('/control/accounts', { schema: { body: NewAccount } }, async ({ body }) => ({
     accountNumber: createProviderAccount(simulator, body.provider, body.bills ?? []),

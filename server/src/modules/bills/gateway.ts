@@ -1,4 +1,5 @@
 import { Type, type Static } from 'typebox';
+import { defineGatewayEvent } from '../../gateway/event.js';
 import { defineGatewayOperation } from '../../gateway/operation.js';
 import { Provider } from '../../schemas/agencies.js';
 import { ListOf, Nullable } from '../../schemas/builders.js';
@@ -34,4 +35,10 @@ export const searchBills = defineGatewayOperation({
   request: Type.Object({ provider: Provider, accountNumbers: Type.Array(Type.String()) }),
   agency: (request) => request.provider,
   response: ListOf(GatewayBill),
+});
+
+export const billIssued = defineGatewayEvent({
+  type: 'bill_issued',
+  summary: 'A provider issued a bill',
+  payload: GatewayBill,
 });

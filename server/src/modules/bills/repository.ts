@@ -14,7 +14,7 @@ export interface UserBill extends Selectable<Bills> {
   allowsPartial: boolean;
 }
 
-function getBillId(bill: GatewayBill): string {
+export function getBillId(bill: GatewayBill): string {
   return deriveRecordId('bill', bill.provider, bill.agencyReference);
 }
 

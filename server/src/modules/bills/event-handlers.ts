@@ -1,0 +1,49 @@
+import type { FastifyPluginAsync } from 'fastify';
+import { formatAmount, isolateLeftToRight } from '../../utils/message-text.js';
+import type { EventScope } from '../gateway-events/subscriptions.js';
+import {
+  createNotifications,
+  type NotificationText,
+} from '../notifications/create-notifications.js';
+import { billIssued, type GatewayBill } from './gateway.js';
+import { getBillId, storeBills } from './repository.js';
+
+function formatBillNotification({ accountNumber, amountDueFils }: GatewayBill): NotificationText {
+  const amount = formatAmount(amountDueFils);
+  return {
+    title: { ar: 'صدرت فاتورة جديدة', en: 'New bill issued' },
+    body: {
+      ar: `المبلغ المستحق على الحساب ${isolateLeftToRight(accountNumber)} هو ${amount.ar}.`,
+      en: `${amount.en} is due on account ${accountNumber}.`,
+    },
+  };
+}
+
+async function handleBillIssued(
+  { transaction, now }: EventScope,
+  bill: GatewayBill,
+): Promise<void> {
+  const links = await transaction
+    .selectFrom('linkedAccounts')
+    .select('userId')
+    .where('provider', '=', bill.provider)
+    .where('accountNumber', '=', bill.accountNumber)
+    .execute();
+  if (links.length === 0) {
+    return;
+  }
+  await storeBills(transaction, [bill], now);
+  const text = formatBillNotification(bill);
+  const recordId = getBillId(bill);
+  await createNotifications(
+    transaction,
+    links.map(({ userId }) => ({ ...text, userId, kind: 'bill', recordId })),
+    now,
+  );
+}
+
+const billEventHandlers: FastifyPluginAsync = async (app) => {
+  app.gatewayEvents.subscribe(billIssued, handleBillIssued);
+};
+
+export default billEventHandlers;

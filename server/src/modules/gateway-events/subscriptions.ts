@@ -1,0 +1,44 @@
+import type { Static, TObject } from 'typebox';
+import type { Database } from '../../database/database.js';
+import { parseEventPayload, type GatewayEventType } from '../../gateway/event.js';
+import type { GatewayEvent } from './gateway.js';
+
+export interface EventScope {
+  /** The transaction that also advances the cursor. */
+  transaction: Database;
+  now: Date;
+}
+
+/** It can run again after a rollback, so it must have no effect outside `scope.transaction`. */
+type EventHandler<Payload> = (scope: EventScope, payload: Payload) => Promise<void>;
+
+export class EventSubscriptions {
+  private readonly subscriptions: { type: string; handleEvent: EventHandler<unknown> }[] = [];
+
+  subscribe<Payload extends TObject>(
+    eventType: GatewayEventType<Payload>,
+    handler: EventHandler<Static<Payload>>,
+  ): void {
+    this.subscriptions.push({
+      type: eventType.type,
+      handleEvent: async (scope, payload) => {
+        const result = parseEventPayload(eventType, payload);
+        if ('errorText' in result) {
+          throw new Error(result.errorText);
+        }
+        await handler(scope, result.payload);
+      },
+    });
+  }
+
+  /** Rejects when the event's type is unknown, its payload is invalid or a handler fails. */
+  async dispatchEvent(scope: EventScope, event: GatewayEvent): Promise<void> {
+    const subscriptions = this.subscriptions.filter(({ type }) => type === event.type);
+    if (subscriptions.length === 0) {
+      throw new Error(`No handler subscribes to type ${event.type}`);
+    }
+    for (const { handleEvent } of subscriptions) {
+      await handleEvent(scope, event.payload);
+    }
+  }
+}
