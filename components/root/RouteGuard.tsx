@@ -4,6 +4,7 @@ import { ServiceOutageContext } from '@/context/service-outage';
 import { useIsSignedIn } from '@/hooks/auth/use-is-signed-in';
 import { useUnavailableServiceCount } from '@/hooks/catalog/use-outages';
 import { getRouteAccess, listServicesOfRoute } from '@/utils/route-access';
+import { NationalGuard } from './NationalGuard';
 
 interface RouteGuardProps {
   route: { name: string };
@@ -18,12 +19,17 @@ function RouteGuard({ route, children }: RouteGuardProps): ReactElement {
   const isSignedIn = useIsSignedIn();
   const services = listServicesOfRoute(route.name);
   const unavailableCount = useUnavailableServiceCount(services);
+  const access = getRouteAccess(route.name);
 
-  if (getRouteAccess(route.name) !== 'public' && !isSignedIn) {
+  if (access !== 'public' && !isSignedIn) {
     return <SignInFlow />;
   }
   const isUnavailable = unavailableCount > 0 && unavailableCount === services.length;
-  return <ServiceOutageContext value={isUnavailable}>{children}</ServiceOutageContext>;
+  return (
+    <ServiceOutageContext value={isUnavailable}>
+      {access === 'national' ? <NationalGuard>{children}</NationalGuard> : children}
+    </ServiceOutageContext>
+  );
 }
 
 /** The `screenLayout` of every navigator. */

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { computeHmac } from '../src/utils/hmac.js';
+import { hashNationalId } from '../src/modules/identity/service.js';
 import { importModules } from '../src/utils/import-modules.js';
 import { deriveRecordId } from '../src/utils/record-id.js';
 import type { DevStack } from './stack.js';
@@ -28,7 +28,7 @@ export async function seedTestLogins(stack: DevStack): Promise<void> {
     email: login.email,
     mobile: login.mobile,
     language: 'en' as const,
-    nationalIdHash: computeHmac(config.HMAC_SECRET, 'national_id', login.nationalId),
+    nationalIdHash: hashNationalId(config.HMAC_SECRET, login.nationalId),
     subjectId: login.subjectId,
     isNational: login.isNational,
     createdAt: clock.now(),

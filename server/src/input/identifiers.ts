@@ -61,6 +61,15 @@ export function normalizeAccountNumber(provider: Provider, input: string): strin
   return code;
 }
 
+/** Returns the 15 digits of 784-NNNN-NNNNNNN-N. No checksum is published, so none is enforced. */
+export function normalizeNationalId(input: string): string {
+  const nationalId = normalizeCode(input);
+  if (!/^784\d{12}$/.test(nationalId)) {
+    throw new ApiError('national_id_invalid', 'nationalId must be 15 digits that start with 784');
+  }
+  return nationalId;
+}
+
 const PLATE_PATTERNS = [
   /^(?<number>\d{1,5})$/,
   /^(?<code>[A-Z]{1,2}) ?(?<number>\d{1,5})$/,

@@ -1,0 +1,1 @@
+export { VerifyIdentityFlow as default } from '@/components/identity/VerifyIdentityFlow';

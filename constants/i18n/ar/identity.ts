@@ -1,0 +1,15 @@
+import type { ArabicDictionary } from '../arabic-dictionary';
+import type { identity as english } from '../en/identity';
+
+export const identity: ArabicDictionary<typeof english> = {
+  verify: 'وثّق هويتك',
+  promptTitle: 'لنتأكد من هويتك أولًا',
+  promptMessage: 'وثّق بطاقة هويتك مرة واحدة لتطّلع على السجلات المسجّلة باسمك لدى الجهات.',
+  housingInvitation: 'تتاح بعدها للمواطنين خدمات قروض الإسكان وطلباته وصيانته',
+  introduction:
+    'سترسل جهة الهوية والإقامة رمزًا إلى رقم الهاتف المتحرك المسجّل في هويتك. لا يحتفظ ليوان برقم هويتك.',
+  nationalId: 'رقم الهوية',
+  nationalIdHint: '15 رقمًا على وجه بطاقتك، أولها 784',
+  changeNationalId: 'استخدام رقم هوية آخر',
+  verified: 'تم توثيق هويتك',
+};
