@@ -1,1 +1,4 @@
-export const ACCOUNT_ERROR_CODES = {} as const;
+export const ACCOUNT_ERROR_CODES = {
+  contact_unchanged: 422,
+  contact_in_use: 409,
+} as const;

@@ -8,7 +8,7 @@ import { CONTACT_CODE_ERROR_CODES, sendContactCode } from './contact-code.js';
 import { CodeRequest, IssuedCode, SignInRequest, SignInResult } from './schemas.js';
 import { createSession, deleteSession } from './sessions.js';
 import { findOrCreateUser } from './users.js';
-import { verifyCode } from './verify-code.js';
+import { VERIFY_CODE_ERROR_CODES, verifyCode } from './verify-code.js';
 
 const SIGN_IN_SCOPE: CodeScope = { purpose: 'sign_in', userId: null };
 
@@ -35,7 +35,7 @@ const authRoutes: FastifyPluginAsyncTypebox = async (app) => {
   app.post(
     '/auth/verify',
     {
-      config: { access: 'public', errorCodes: ['code_incorrect', 'code_expired', 'code_locked'] },
+      config: { access: 'public', errorCodes: VERIFY_CODE_ERROR_CODES },
       schema: {
         operationId: 'verifySignInCode',
         tags: ['auth'],
@@ -63,7 +63,7 @@ const authRoutes: FastifyPluginAsyncTypebox = async (app) => {
       },
     },
     async (request, reply) => {
-      await deleteSession(dependencies, getSession(request).id);
+      await deleteSession(dependencies, getSession(request));
       return reply.code(204).send(null);
     },
   );

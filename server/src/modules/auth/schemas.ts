@@ -1,4 +1,5 @@
 import { Type, type Static } from 'typebox';
+import { Nullable } from '../../schemas/builders.js';
 import { Instant, Language, TypedIdentifier, Uuid } from '../../schemas/common.js';
 import { User } from '../profile/schemas.js';
 
@@ -35,3 +36,15 @@ export const SignInResult = Type.Object(
   { token: Type.String(), user: User },
   { title: 'SignInResult' },
 );
+
+export const DeviceSession = Type.Object(
+  {
+    id: Uuid,
+    deviceName: Nullable(Type.String()),
+    isCurrent: Type.Boolean(),
+    createdAt: Instant,
+    lastUsedAt: Instant,
+  },
+  { title: 'DeviceSession', description: 'lastUsedAt is updated at most once a day.' },
+);
+export type DeviceSession = Static<typeof DeviceSession>;

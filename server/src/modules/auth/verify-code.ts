@@ -2,6 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors/api-error.js';
+import type { ErrorCode } from '../../errors/error-codes.js';
 import { normalizeCode } from '../../input/identifiers.js';
 import type { Language } from '../../schemas/common.js';
 import { addMilliseconds } from '../../utils/time.js';
@@ -13,6 +14,8 @@ import {
   type CodeScope,
 } from './code-policy.js';
 import type { CodeVerification } from './schemas.js';
+
+export const VERIFY_CODE_ERROR_CODES: ErrorCode[] = ['code_incorrect', 'code_expired', 'code_locked'];
 
 interface VerifiedCode {
   identifier: string;

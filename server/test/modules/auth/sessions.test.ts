@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../../src/utils/time.js';
 import { createApiClient, startTestServer } from '../../support/test-server.js';
 
@@ -38,4 +38,60 @@ it('expires a session in regular use after 180 days', async () => {
   }
 
   expect(statuses).toEqual([200, 200, 200, 200, 200, 200, 200, 200, 401]);
+});
+
+describe('signed-in devices', () => {
+  async function signInTwice() {
+    const phone = await server.signIn();
+    server.clock.advance(1);
+    const tablet = await server.signIn(phone.identifier);
+    const [tabletSession] = (await tablet.get('/me/sessions')).body.items;
+    return { phone, tablet, tabletSessionId: tabletSession.id };
+  }
+
+  it('lists the current session before a more recent one', async () => {
+    const { phone, tabletSessionId } = await signInTwice();
+
+    expect((await phone.get('/me/sessions')).body.items).toMatchObject([
+      { isCurrent: true },
+      { isCurrent: false, id: tabletSessionId },
+    ]);
+  });
+
+  it('omits an expired session', async () => {
+    const { identifier } = await server.signIn();
+    server.clock.advance(30 * DAY_MS);
+    const user = await server.signIn(identifier);
+
+    expect((await user.get('/me/sessions')).body.items).toHaveLength(1);
+  });
+
+  it('rejects the next request of a device that was signed out', async () => {
+    const { phone, tablet, tabletSessionId } = await signInTwice();
+
+    await phone.delete(`/me/sessions/${tabletSessionId}`);
+
+    expect((await tablet.get('/me')).status).toBe(401);
+  });
+
+  it("answers 404 for another user's session and keeps it", async () => {
+    const { tablet, tabletSessionId } = await signInTwice();
+    const otherUser = await server.signIn();
+
+    const response = await otherUser.delete(`/me/sessions/${tabletSessionId}`);
+
+    expect(response.status).toBe(404);
+    expect((await tablet.get('/me')).status).toBe(200);
+  });
+
+  it("ends only the user's other sessions", async () => {
+    const { phone, tablet } = await signInTwice();
+    const otherUser = await server.signIn();
+
+    await phone.delete('/me/sessions');
+
+    expect((await tablet.get('/me')).status).toBe(401);
+    expect((await phone.get('/me')).status).toBe(200);
+    expect((await otherUser.get('/me')).status).toBe(200);
+  });
 });
