@@ -5,6 +5,7 @@ import { AppRoot } from '@/components/root/AppRoot';
 import { createDependencies } from '@/services/create-dependencies';
 import { secureTokenStorage } from '@/storage/token-storage';
 import { getDevApiUrl } from './api-url';
+import { addMissingColorSchemeSetter } from './browser/appearance';
 import { BrowserFrame } from './browser/BrowserFrame';
 import { BrowserMap } from './browser/BrowserMap';
 import { addMissingTextInputState } from './browser/text-input-state';
@@ -26,6 +27,7 @@ const dependencies = createDependencies({
 });
 
 if (isBrowser) {
+  addMissingColorSchemeSetter();
   addMissingTextInputState();
 }
 

@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { IsLockedContext } from '@/context/app-lock';
 
-/** Has the screen reader speak `message` when it appears or changes. */
+/** Has the screen reader speak `message` when it appears or changes, unless the lock covers it. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const isLocked = use(IsLockedContext);
   useEffect(() => {
-    if (message) {
+    if (message && !isLocked) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [message, isLocked]);
 }

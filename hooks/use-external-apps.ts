@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 import { showToast } from '@/stores/toast-store';
 import type { Coordinates } from '@/types/map';
@@ -8,6 +9,7 @@ interface ExternalApps {
   /** Opens driving directions in the phone's map app. */
   openDirections: (destination: Coordinates) => void;
   openSettings: () => void;
+  openAppStore: () => void;
 }
 
 async function launchApp(launch: () => Promise<unknown>, failureMessage: string): Promise<void> {
@@ -24,6 +26,14 @@ function getDirectionsUrl({ lat, lng }: Coordinates): string {
     : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}&travelmode=driving`;
 }
 
+/** Apple assigns the listing's address on first submission; until then this opens the App Store. */
+function getAppStoreUrl(): string {
+  const config = Constants.expoConfig;
+  return Platform.OS === 'ios'
+    ? (config?.ios?.appStoreUrl ?? 'https://apps.apple.com')
+    : `https://play.google.com/store/apps/details?id=${config?.android?.package}`;
+}
+
 export function useExternalApps(): ExternalApps {
   const { t } = useLocale();
   return {
@@ -37,6 +47,9 @@ export function useExternalApps(): ExternalApps {
     },
     openSettings: () => {
       void launchApp(() => Linking.openSettings(), t('common.settingsUnavailable'));
+    },
+    openAppStore: () => {
+      void launchApp(() => Linking.openURL(getAppStoreUrl()), t('appUpdate.storeUnavailable'));
     },
   };
 }

@@ -1,26 +1,48 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LanguageSelector } from '@/components/auth/LanguageSelector';
-import { Button } from '@/components/ui/Button';
+import { UserView } from '@/components/account/UserView';
+import { AboutSection } from '@/components/profile/AboutSection';
+import { DisplaySection } from '@/components/profile/DisplaySection';
+import { GuestCard } from '@/components/profile/GuestCard';
+import { PersonalDetailsSection } from '@/components/profile/PersonalDetailsSection';
+import { SecuritySection } from '@/components/profile/SecuritySection';
+import { ServicesSection } from '@/components/profile/ServicesSection';
+import { SignOutButton } from '@/components/profile/SignOutButton';
+import { UserCard } from '@/components/profile/UserCard';
 import { Screen } from '@/components/ui/Screen';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useIsSignedIn } from '@/hooks/auth/use-is-signed-in';
-import { useSignOut } from '@/hooks/auth/use-sign-out';
+import { useHome } from '@/hooks/home/use-home';
 import { useLocale } from '@/hooks/use-locale';
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useLocale();
   const isSignedIn = useIsSignedIn();
-  const signOut = useSignOut();
+  const { refetch } = useHome();
+
+  if (!isSignedIn) {
+    return (
+      // The key resets the scroll position after sign-out.
+      <Screen key="guest" title={t('common.tabs.profile')}>
+        <GuestCard />
+        <DisplaySection />
+        <AboutSection />
+      </Screen>
+    );
+  }
   return (
-    <Screen title={t('common.tabs.profile')}>
-      <SectionTitle title={t('auth.language')} />
-      <LanguageSelector />
-      {isSignedIn ? (
-        <Button variant="secondary" icon="logout" label={t('auth.signOut')} onPress={signOut} />
-      ) : (
-        <Button label={t('auth.signIn')} onPress={() => router.navigate('/sign-in')} />
-      )}
+    <Screen title={t('common.tabs.profile')} onRefresh={refetch}>
+      <UserView>
+        {(user) => (
+          <>
+            <UserCard user={user} />
+            <PersonalDetailsSection user={user} />
+          </>
+        )}
+      </UserView>
+      <ServicesSection />
+      <DisplaySection />
+      <SecuritySection />
+      <AboutSection />
+      <SignOutButton />
     </Screen>
   );
 }

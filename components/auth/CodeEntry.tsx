@@ -16,7 +16,7 @@ import { ResendCodeButton } from './ResendCodeButton';
 const CODE_LENGTH = 6;
 const CODE_TEXT_STYLE = { textAlign: 'center', fontSize: 24, letterSpacing: 8 } as const;
 
-interface CodeEntryProps<Result> {
+export interface CodeEntryProps<Result> {
   title: string;
   recipient: string;
   initialCode: Schema<'IssuedCode'>;

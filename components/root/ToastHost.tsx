@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW } from '@/constants/theme';
+import { IsLockedContext } from '@/context/app-lock';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { useTheme } from '@/hooks/use-theme';
 import { dismissToast, toastStore } from '@/stores/toast-store';
@@ -14,7 +15,9 @@ const MESSAGE_DURATION_MS = 6000;
 export function ToastHost(): ReactElement | null {
   const { tw } = useTheme();
   const { top } = useScreenInsets();
-  const toast = useStore(toastStore, (state) => state.toasts[0]);
+  const isLocked = use(IsLockedContext);
+  // Toasts wait while the app is locked, or they would expire unseen.
+  const toast = useStore(toastStore, (state) => (isLocked ? undefined : state.toasts[0]));
 
   useEffect(() => {
     if (!toast) {

@@ -6,8 +6,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { IsInsideSheetContext } from '@/context/sheet';
+import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useLocale } from '@/hooks/use-locale';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { useTheme } from '@/hooks/use-theme';
@@ -51,16 +52,7 @@ export function Sheet({
     isPresentedRef.current = isVisible;
   }, [isVisible]);
 
-  useEffect(() => {
-    if (!isVisible || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, onClose]);
+  useAndroidBackButton(onClose, isVisible);
 
   function reportDismissalByGesture(): void {
     if (isPresentedRef.current) {

@@ -103,7 +103,10 @@ export class TemporaryBackend {
   }
 
   /** Signs in through the API, by default as a new user. */
-  async signIn(identifier = `${randomUUID()}@example.com`): Promise<BackendUser> {
+  async signIn(
+    identifier = `${randomUUID()}@example.com`,
+    deviceName?: string,
+  ): Promise<BackendUser> {
     const { requestId } = await this.callApi<Schema<'IssuedCode'>>(null, 'POST', '/auth/code', {
       identifier,
     });
@@ -112,7 +115,7 @@ export class TemporaryBackend {
       null,
       'POST',
       '/auth/verify',
-      { requestId, code },
+      { requestId, code, deviceName },
     );
     return { identifier, token, userId: user.id };
   }

@@ -48,5 +48,6 @@ export async function payByCard(cardNumber?: string) {
 export async function signOutOnScreen() {
   await pressControl('tab', 'Profile');
   await pressButton('Sign out');
+  await pressButton('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign in' });
 }

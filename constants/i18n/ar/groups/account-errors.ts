@@ -1,1 +1,5 @@
-export const accountErrors = {};
+export const accountErrors = {
+  contact_unchanged: 'هذا مسجّل في حسابك بالفعل. أدخل غيره.',
+  contact_in_use:
+    'هذا مسجّل في حساب آخر في ليوان. استخدم غيره، أو سجّل الدخول إلى ذلك الحساب وغيّره فيه أولًا.',
+};

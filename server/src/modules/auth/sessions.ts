@@ -120,5 +120,9 @@ export async function deleteOtherSessions(
   { database }: Dependencies,
   { id, userId }: SessionKey,
 ): Promise<void> {
-  await database.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', id).execute();
+  await database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '!=', id)
+    .execute();
 }

@@ -15,7 +15,11 @@ import {
 } from './code-policy.js';
 import type { CodeVerification } from './schemas.js';
 
-export const VERIFY_CODE_ERROR_CODES: ErrorCode[] = ['code_incorrect', 'code_expired', 'code_locked'];
+export const VERIFY_CODE_ERROR_CODES: ErrorCode[] = [
+  'code_incorrect',
+  'code_expired',
+  'code_locked',
+];
 
 interface VerifiedCode {
   identifier: string;

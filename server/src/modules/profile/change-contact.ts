@@ -3,7 +3,6 @@ import { isDuplicateKeyError } from '../../database/errors.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors/api-error.js';
-import { normalizeContact } from '../../input/identifiers.js';
 import type { Channel, Contact } from '../../messaging/code-sender.js';
 import type { LocalizedText } from '../../schemas/common.js';
 import { USER_COLUMN_BY_CHANNEL } from '../auth/users.js';

@@ -5,7 +5,11 @@ import { createUniqueEmail, startTestServer, type TestUser } from '../../support
 const server = await startTestServer();
 const WRONG_CODE = '0000000';
 
-async function requestCode(user: TestUser, identifier = createUniqueEmail(), recipient = identifier) {
+async function requestCode(
+  user: TestUser,
+  identifier = createUniqueEmail(),
+  recipient = identifier,
+) {
   const { requestId } = (await user.post('/me/contact/code', { identifier })).body;
   return { identifier, requestId, code: server.listMessages(recipient).at(-1).code };
 }
@@ -182,6 +186,9 @@ describe('a contact code', () => {
 
     const response = await verifyCode(user, secondRequest);
 
-    expect(response.body).toMatchObject({ code: 'code_locked', params: { retryAfterSeconds: 900 } });
+    expect(response.body).toMatchObject({
+      code: 'code_locked',
+      params: { retryAfterSeconds: 900 },
+    });
   });
 });

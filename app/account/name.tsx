@@ -1,0 +1,1 @@
+export { NameForm as default } from '@/components/account/NameForm';

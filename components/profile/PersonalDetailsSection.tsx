@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { useLocale } from '@/hooks/use-locale';
+import type { Schema } from '@/types/api';
+import { isolateLeftToRight } from '@/utils/characters';
+import { ProfileSection } from './ProfileSection';
+
+export function PersonalDetailsSection({ user }: { user: Schema<'User'> }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <ProfileSection title={t('profile.sections.personalDetails')}>
+      <ListRow
+        icon="person"
+        title={t('account.name.label')}
+        subtitle={user.fullName ?? t('profile.notAdded')}
+        onPress={() => router.navigate('/account/name')}
+      />
+      <ListRow
+        icon="mail"
+        title={t('account.email.label')}
+        subtitle={user.email ? isolateLeftToRight(user.email) : t('profile.notAdded')}
+        onPress={() => router.navigate('/account/email')}
+      />
+      <ListRow
+        icon="smartphone"
+        title={t('account.mobile.label')}
+        subtitle={user.mobile ? isolateLeftToRight(user.mobile) : t('profile.notAdded')}
+        onPress={() => router.navigate('/account/mobile')}
+      />
+    </ProfileSection>
+  );
+}

@@ -1,0 +1,25 @@
+export const accessibility = {
+  title: 'Accessibility statement',
+  sections: {
+    goal: {
+      title: 'Our aim',
+      text: 'Everyone should be able to use Liwan, in Arabic or English. We build it to meet level AA of the Web Content Accessibility Guidelines 2.2.',
+    },
+    screenReaders: {
+      title: 'Screen readers',
+      text: 'Buttons and fields have spoken labels. Errors and results are announced, and charts have a text summary.',
+    },
+    display: {
+      title: 'Text and colour',
+      text: "Text follows your phone's size up to 200%, and you can enlarge it further in Profile. The light and dark themes both keep strong contrast. A status is always a word, never a colour alone.",
+    },
+    interaction: {
+      title: 'Touch and motion',
+      text: "Controls are large enough for a thumb, and whatever a swipe does also has a button. Animations follow your phone's setting for reduced motion.",
+    },
+    limitations: {
+      title: 'Known limitations',
+      text: 'Maps are hard to use with a screen reader, so places are also listed as text. Liwan has not had an independent accessibility audit. If something is hard to use, please send us feedback.',
+    },
+  },
+} as const;

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** True for the content that the lock screen covers. */
+export const IsLockedContext = createContext(false);
