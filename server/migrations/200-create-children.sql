@@ -1,0 +1,7 @@
+CREATE TABLE children (
+  id CHAR(36) NOT NULL PRIMARY KEY,
+  user_id CHAR(36) NOT NULL,
+  name VARCHAR(60) NOT NULL,
+  birth_date DATE NOT NULL,
+  CONSTRAINT children_user FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

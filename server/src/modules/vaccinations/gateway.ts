@@ -1,0 +1,24 @@
+import { Type, type Static } from 'typebox';
+import { defineGatewayOperation } from '../../gateway/operation.js';
+
+const VaccineName = Type.String({ minLength: 1, maxLength: 100 });
+const DiseaseNames = Type.String({ maxLength: 300 });
+
+const ScheduledDose = Type.Object(
+  {
+    vaccine: Type.Object({ ar: VaccineName, en: VaccineName }),
+    protectsAgainst: Type.Object({ ar: DiseaseNames, en: DiseaseNames }),
+    ageMonths: Type.Integer({ minimum: 0, maximum: 240 }),
+  },
+  { title: 'ScheduledDose' },
+);
+export type ScheduledDose = Static<typeof ScheduledDose>;
+
+export const getVaccinationSchedule = defineGatewayOperation({
+  method: 'GET',
+  path: '/vaccination-schedule',
+  summary: 'List the doses of the childhood vaccination schedule',
+  agency: 'health',
+  request: Type.Object({}),
+  response: Type.Object({ items: Type.Array(ScheduledDose, { minItems: 1, maxItems: 100 }) }),
+});
