@@ -70,6 +70,23 @@ export function normalizeNationalId(input: string): string {
   return nationalId;
 }
 
+/** Returns the number as "201/2025/1234567", whether or not `input` has separators. */
+export function normalizeVisaNumber(input: string): string {
+  const match = /^(\d{3})\/?(\d{4})\/?(\d{5,9})$/.exec(normalizeFileNumber(input));
+  if (!match) {
+    throw new ApiError('visa_number_invalid', 'number must have groups of 3, 4 and 5-9 digits');
+  }
+  return match.slice(1).join('/');
+}
+
+export function normalizeTradeLicenceNumber(input: string): string {
+  const number = normalizeCode(input);
+  if (!/^\d{4,10}$/.test(number)) {
+    throw new ApiError('trade_licence_number_invalid', 'number must be 4-10 digits');
+  }
+  return number;
+}
+
 const PLATE_PATTERNS = [
   /^(?<number>\d{1,5})$/,
   /^(?<code>[A-Z]{1,2}) ?(?<number>\d{1,5})$/,

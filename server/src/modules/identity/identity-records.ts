@@ -22,20 +22,24 @@ export interface IdentityRecordSource<Table extends RecordTable = RecordTable> {
   fetchRows(agencyGateway: AgencyGateway, subjectIds: string[]): Promise<FetchedRow<Table>[]>;
 }
 
+export function getIdentityRecordId(source: IdentityRecordSource, number: string): string {
+  return deriveRecordId(source.table, source.agency, number);
+}
+
 /**
  * Replaces the stored records of the users behind `subjectIds`. Rejects with `agency_unavailable`
  * during an outage, which leaves the stored rows unchanged.
  */
 export async function refreshIdentityRecords(
   { database, agencyGateway, clock }: Dependencies,
-  { table, agency, fetchRows }: IdentityRecordSource,
+  source: IdentityRecordSource,
   subjectIds: string[],
 ): Promise<void> {
   if (subjectIds.length === 0) {
     return;
   }
   const startedAt = clock.now();
-  const fetchedRows = await fetchRows(agencyGateway, subjectIds);
+  const fetchedRows = await source.fetchRows(agencyGateway, subjectIds);
   const rowsBySubjectId = groupBy(fetchedRows, (row): string | null => row.subjectId);
 
   await runTransaction(database, async (transaction) => {
@@ -54,20 +58,20 @@ export async function refreshIdentityRecords(
       (rowsBySubjectId.get(owner.subjectId) ?? []).map(({ subjectId, ...columns }) => ({
         ...columns,
         userId: owner.id,
-        id: deriveRecordId(table, agency, columns.number),
+        id: getIdentityRecordId(source, columns.number),
         updatedAt: startedAt,
       })),
     );
 
     // A row that a payment or another refresh wrote after startedAt is newer, and is kept.
     await transaction
-      .deleteFrom(table)
+      .deleteFrom(source.table)
       .where('userId', 'in', userIds)
       .where('updatedAt', '<=', startedAt)
       .execute();
     if (rows.length > 0) {
       await transaction
-        .insertInto(table)
+        .insertInto(source.table)
         .values(rows)
         .onDuplicateKeyUpdate(assignInsertedValues(['id']))
         .execute();

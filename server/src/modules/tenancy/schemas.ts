@@ -1,0 +1,19 @@
+import { Type, type Static } from 'typebox';
+import { StringEnum } from '../../schemas/builders.js';
+import { AgencyReference, AmountFils, CalendarDate, Uuid } from '../../schemas/common.js';
+import { RecordName } from '../identity/schemas.js';
+
+export const TenancyDetails = Type.Object({
+  number: AgencyReference,
+  property: RecordName,
+  annualRentFils: AmountFils,
+  start: CalendarDate,
+  end: CalendarDate,
+  status: StringEnum(['active', 'expired', 'pending']),
+});
+
+export const TenancyContract = Type.Object(
+  { id: Uuid, ...TenancyDetails.properties },
+  { title: 'TenancyContract' },
+);
+export type TenancyContract = Static<typeof TenancyContract>;
