@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createLicence } from '../../../dev/simulator/economy/licences.js';
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
 import {
@@ -15,6 +15,9 @@ import { startTestServer } from '../../support/test-server.js';
 const server = await startTestServer();
 const { dependencies } = server.app;
 const { businessOwner, national } = TEST_LOGINS;
+
+// Together, these tests request more codes for one ID than an hour allows.
+beforeEach(() => server.database.deleteFrom('rateLimits').execute());
 
 async function listStoredIds({ table }: IdentityRecordSource, userId: string) {
   const query = server.database.selectFrom(table).select('id').where('userId', '=', userId);
