@@ -1,1 +1,15 @@
-export const drivingErrors = {};
+export const drivingErrors = {
+  driving_licence_invalid: 'يتكوّن رقم رخصة القيادة من أرقام فقط',
+  traffic_file_invalid: 'يتكوّن رقم الملف المروري من أرقام فقط',
+  plate_not_found: 'لا توجد مركبة بهذه اللوحة. تحقق من الإمارة والرمز والرقم.',
+  vehicle_not_found: 'اللوحة لا تطابق رقم الملف المروري. تحقق منهما في بطاقة ملكية المركبة.',
+  vehicle_already_added: 'سبق أن أضفت هذه المركبة',
+  vehicle_not_renewable: 'لا يمكن تجديد ترخيص هذه المركبة الآن.',
+  zone_invalid: 'يتكوّن رمز المنطقة من 3 أرقام يليها حرف أو حرفان',
+  zone_not_found: 'لا توجد منطقة بهذا الرمز. تحقق منه على لافتة المواقف.',
+  parking_duration_invalid: 'لم تعد هذه المدة متاحة في هذه المنطقة. اختر مدة أخرى.',
+  parking_free: 'المواقف مجانية في هذا الوقت، فلا حاجة إلى الدفع.',
+  trade_activity_not_found: 'لم يعد هذا النشاط متاحًا. اختر نشاطًا آخر.',
+  arabic_name_invalid: 'اكتب هذا الاسم بحروف عربية ودون رموز',
+  english_name_invalid: 'اكتب هذا الاسم بحروف إنجليزية ودون رموز',
+};

@@ -25,6 +25,12 @@ export function validateAmountRange(
   }
 }
 
+export function validateFixedAmount(amountFils: number, priceFils: number): void {
+  if (amountFils !== priceFils) {
+    throw new ApiError('amount_changed', `amountFils ${amountFils} is not priceFils ${priceFils}`);
+  }
+}
+
 export function validateDebtAmount(
   amountFils: number,
   { amountDueFils, allowsPartial, minPartialFils }: Debt,

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { ApiError } from '../../errors/api-error.js';
+import { validateFixedAmount } from '../payments/amount-rules.js';
 import type { PaymentHandler } from '../payments/handler-registry.js';
 import type { RequestedItem } from '../payments/schemas.js';
 import { listUserQuotes, markQuotesPaid, type StoredQuote } from './repository.js';
@@ -15,10 +16,7 @@ function assertPayable(item: RequestedItem, quote: StoredQuote, now: Date): void
   if (quote.expiresAt <= now) {
     throw new ApiError('quote_expired', `expiresAt ${quote.expiresAt.toISOString()} has passed`);
   }
-  if (quote.amountFils !== item.amountFils) {
-    const detail = `amountFils ${item.amountFils} differs from the quoted ${quote.amountFils}`;
-    throw new ApiError('amount_changed', detail);
-  }
+  validateFixedAmount(item.amountFils, quote.amountFils);
 }
 
 const quotePaymentHandler: FastifyPluginAsync = async (app) => {

@@ -1,0 +1,16 @@
+import { normalizeCode } from '../../../src/input/identifiers.js';
+import { searchTradeActivities } from '../../../src/modules/trade-activities/gateway.js';
+import type { SimulatorRoutes } from '../start-simulator.js';
+import { matchesSearchQuery } from '../text-search.js';
+import { TRADE_ACTIVITIES } from './activity-fixtures.js';
+
+const activityRoutes: SimulatorRoutes = async (_server, { simulator }) => {
+  simulator.implementOperation(searchTradeActivities, ({ query = '' }) => ({
+    items: TRADE_ACTIVITIES.filter(
+      ({ code, name, sector }) =>
+        code.startsWith(normalizeCode(query)) || matchesSearchQuery(query, [name, sector]),
+    ),
+  }));
+};
+
+export default activityRoutes;
