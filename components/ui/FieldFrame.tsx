@@ -12,15 +12,14 @@ export interface FieldFrameProps {
   error?: string;
 }
 
-/** The label, border and message that every kind of field shares. */
-export function FieldFrame({
+/** The label and message around a control that draws no border, such as chips or a map. */
+export function FieldGroup({
   label,
   isLabelHidden,
   hint,
   error,
-  isFocused,
   children,
-}: PropsWithChildren<FieldFrameProps & { isFocused?: boolean }>): ReactElement {
+}: PropsWithChildren<FieldFrameProps>): ReactElement {
   const { tw } = useTheme();
   const message = error ?? hint;
   useAnnouncement(error);
@@ -32,6 +31,26 @@ export function FieldFrame({
           {label}
         </Typography>
       )}
+      {children}
+      {message ? (
+        <Typography variant="caption" color={error ? 'danger' : 'textMuted'}>
+          {message}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}
+
+/** The label, border and message that every kind of field shares. */
+export function FieldFrame({
+  isFocused,
+  children,
+  ...groupProps
+}: PropsWithChildren<FieldFrameProps & { isFocused?: boolean }>): ReactElement {
+  const { tw } = useTheme();
+  const { error } = groupProps;
+  return (
+    <FieldGroup {...groupProps}>
       <View
         style={tw(
           'min-h-12 flex-row items-center gap-2 rounded-control bg-surface',
@@ -41,11 +60,6 @@ export function FieldFrame({
       >
         {children}
       </View>
-      {message ? (
-        <Typography variant="caption" color={error ? 'danger' : 'textMuted'}>
-          {message}
-        </Typography>
-      ) : null}
-    </View>
+    </FieldGroup>
   );
 }
