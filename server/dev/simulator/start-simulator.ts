@@ -4,6 +4,9 @@ import { validationPlugin } from '../../src/plugins/validation.js';
 import { importModules } from '../../src/utils/import-modules.js';
 import { Simulator, type SimulatorOptions } from './simulator.js';
 
+/** A submission includes its photo. */
+const BODY_LIMIT_BYTES = 8 * 1024 * 1024;
+
 /** The default export of each `*routes.ts` file below this directory. */
 export type SimulatorRoutes = FastifyPluginAsyncTypebox<{ simulator: Simulator }>;
 
@@ -17,7 +20,11 @@ export interface RunningSimulator {
 export async function startSimulator(
   options: SimulatorOptions & { port?: number },
 ): Promise<RunningSimulator> {
-  const server = Fastify({ forceCloseConnections: true, logger: { level: 'error' } });
+  const server = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    forceCloseConnections: true,
+    logger: { level: 'error' },
+  });
   const simulator = new Simulator(server, options);
   await server.register(validationPlugin);
   const routeModules = await importModules<{ default: SimulatorRoutes }>(

@@ -1,0 +1,22 @@
+CREATE TABLE submissions (
+  user_id CHAR(36) NOT NULL,
+  kind ENUM('ticket', 'violation', 'maintenance') NOT NULL,
+  id CHAR(36) NOT NULL,
+  number VARCHAR(64) NOT NULL,
+  agency VARCHAR(30) NOT NULL,
+  category VARCHAR(30) NOT NULL,
+  text VARCHAR(1000) NOT NULL,
+  lat DOUBLE NULL,
+  lng DOUBLE NULL,
+  photo_id CHAR(36) NULL,
+  content_hash CHAR(64) NOT NULL,
+  status ENUM('submitted', 'in_review', 'resolved', 'closed', 'open', 'scheduled', 'done') NOT NULL,
+  version INT NOT NULL,
+  created_at DATETIME(3) NOT NULL,
+  updated_at DATETIME(3) NOT NULL,
+  PRIMARY KEY (user_id, kind, id),
+  KEY submissions_history (user_id, kind, created_at),
+  KEY submissions_number (kind, number),
+  CONSTRAINT submissions_user FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE,
+  CONSTRAINT submissions_photo FOREIGN KEY (photo_id) REFERENCES photos (id) ON DELETE SET NULL
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

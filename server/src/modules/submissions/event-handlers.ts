@@ -1,0 +1,47 @@
+import type { FastifyPluginAsync } from 'fastify';
+import type { EventScope } from '../gateway-events/subscriptions.js';
+import { createNotifications } from '../notifications/create-notifications.js';
+import { CONTRACT_BY_KIND, SUBMISSION_KINDS, type StatusChange } from './gateway.js';
+import { formatStatusNotification } from './notification-text.js';
+import type { SubmissionKind } from './schemas.js';
+
+async function applyStatusChange(
+  { transaction, now }: EventScope,
+  kind: SubmissionKind,
+  change: StatusChange,
+): Promise<void> {
+  const { number, status, version } = change;
+  const row = await transaction
+    .selectFrom('submissions')
+    .select(['userId', 'id', 'status', 'version'])
+    .where('kind', '=', kind)
+    .where('number', '=', number)
+    .executeTakeFirst();
+  if (!row || row.version >= version) {
+    return;
+  }
+
+  const hasStatusChanged = status !== row.status;
+  await transaction
+    .updateTable('submissions')
+    .set(hasStatusChanged ? { version, status, updatedAt: now } : { version })
+    .where('kind', '=', kind)
+    .where('number', '=', number)
+    .execute();
+  // A notification could reveal on a lock screen that the user has reported someone.
+  if (hasStatusChanged && kind !== 'violation') {
+    const text = formatStatusNotification(kind, change);
+    const notification = { ...text, userId: row.userId, kind, recordId: row.id };
+    await createNotifications(transaction, [notification], now);
+  }
+}
+
+const submissionEventHandlers: FastifyPluginAsync = async (app) => {
+  for (const kind of SUBMISSION_KINDS) {
+    app.gatewayEvents.subscribe(CONTRACT_BY_KIND[kind].statusEvent, (scope, change) =>
+      applyStatusChange(scope, kind, change),
+    );
+  }
+};
+
+export default submissionEventHandlers;
