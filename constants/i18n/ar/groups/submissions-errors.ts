@@ -1,1 +1,10 @@
-export const submissionsErrors = {};
+export const submissionsErrors = {
+  tracking_number_invalid: 'يتكوّن رقم التتبّع من حرفين لاتينيين، ثم 9 أرقام، ثم حرفين',
+  check_digit_incorrect: 'أحد الأرقام خاطئ: خانة التحقق الأخيرة لا تطابق بقية الأرقام',
+  case_number_invalid: 'أدخل الرقم والسنة، مثل \u2066123/2024\u2069',
+  photo_invalid: 'تعذّرت قراءة الصورة. أزلها أو أرفق غيرها.',
+  photo_too_large: 'الصورة كبيرة جدًا. أزلها أو أرفق صورة أصغر.',
+  photo_limit_reached: 'بلغ حسابك الحد الأقصى للصور. أزل هذه الصورة لإتمام الإرسال.',
+  submission_id_conflict:
+    'وصلت نسختك السابقة بالرقم {{number, ltr}} دون هذه التعديلات. اضغط «إرسال» مجددًا لإرسال هذه النسخة أيضًا.',
+};

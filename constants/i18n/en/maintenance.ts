@@ -1,0 +1,21 @@
+export const maintenance = {
+  title: 'Maintenance requests',
+  listTitle: 'My requests',
+  detailTitle: 'Maintenance request',
+  create: 'Request maintenance',
+  emptyTitle: 'No requests yet',
+  emptyMessage: 'Ask the housing authority for a repair at your home, and follow it here.',
+  category: 'What needs repair?',
+  categories: {
+    air_conditioning: 'Air conditioning',
+    plumbing: 'Plumbing',
+    electrical: 'Electrical',
+    structural: 'Walls and roof',
+    doors_windows: 'Doors and windows',
+    other: 'Other',
+  },
+  text: 'Description',
+  textPlaceholder: 'What is wrong, in which room, and since when?',
+  number: 'Request number',
+  statusHint: 'We will notify you when the housing authority updates this request.',
+} as const;

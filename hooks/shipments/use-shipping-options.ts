@@ -1,0 +1,9 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useDependencies } from '@/context/dependencies';
+import { PUBLIC_QUERY } from '@/services/query-client';
+import type { Schema } from '@/types/api';
+
+export function useShippingOptions(): UseQueryResult<Schema<'ShippingOptions'>, unknown> {
+  const { api } = useDependencies();
+  return useQuery(api.queryOptions('get', '/shipping-options', undefined, PUBLIC_QUERY));
+}
