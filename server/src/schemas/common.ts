@@ -1,7 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { StringEnum } from './builders.js';
 
-const MAX_AMOUNT_FILS = 1_000_000_000;
+export const MAX_AMOUNT_FILS = 1_000_000_000;
 
 export const Language = StringEnum(['ar', 'en'], { title: 'Language' });
 export type Language = Static<typeof Language>;

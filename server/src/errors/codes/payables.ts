@@ -1,1 +1,4 @@
-export const PAYABLES_ERROR_CODES = {} as const;
+export const PAYABLES_ERROR_CODES = {
+  amount_step_invalid: 422,
+  balance_cap_reached: 422,
+} as const;

@@ -1,4 +1,5 @@
 import { ApiError } from '../../errors/api-error.js';
+import type { AmountOptions } from './schemas.js';
 
 interface AmountRange {
   minimumFils: number;
@@ -47,4 +48,13 @@ export function validateDebtAmount(
     minimumFils: Math.min(minPartialFils ?? 1, amountDueFils),
     maximumFils: amountDueFils,
   });
+}
+
+export function validateChosenAmount(amountFils: number, options: AmountOptions): void {
+  validateAmountRange(amountFils, options);
+  const { stepFils } = options;
+  if (amountFils % stepFils !== 0) {
+    const detail = `amountFils ${amountFils} is not a multiple of stepFils ${stepFils}`;
+    throw new ApiError('amount_step_invalid', detail, { params: { stepFils } });
+  }
 }

@@ -20,6 +20,8 @@ const paymentRoutes: FastifyPluginAsyncTypebox = async (app) => {
           'card_number_invalid',
           'amount_below_minimum',
           'amount_above_maximum',
+          'amount_step_invalid',
+          'balance_cap_reached',
           'partial_not_allowed',
           'amount_changed',
           'item_already_paid',

@@ -26,6 +26,17 @@ export const PaymentFailureCode = StringEnum(
 );
 export type PaymentFailureCode = Static<typeof PaymentFailureCode>;
 
+export const AmountOptions = Type.Object(
+  {
+    minimumFils: AmountFils,
+    maximumFils: AmountFils,
+    stepFils: AmountFils,
+    presetsFils: Type.Array(AmountFils, { maxItems: 8 }),
+  },
+  { title: 'AmountOptions', description: 'The amounts that a user may choose to pay.' },
+);
+export type AmountOptions = Static<typeof AmountOptions>;
+
 export const Card = Type.Object(
   {
     number: Type.String({ minLength: 1, maxLength: 40 }),
