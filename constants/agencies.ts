@@ -36,4 +36,8 @@ export const BILL_PROVIDERS: Provider[] = [
 
 export const TOP_UP_PROVIDERS = ['toll', 'fare_card', 'customs'] as const;
 
+export const UTILITY_PROVIDERS: Provider[] = ['electricity_water', 'federal_utility'];
+
+export const FOUNDATION_IDS = ['charity_a', 'charity_b'] as const;
+
 export const PROVIDERS: Provider[] = [...BILL_PROVIDERS, ...TOP_UP_PROVIDERS];

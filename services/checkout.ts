@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { checkoutStore } from '@/stores/checkout-store';
+import { preferencesStore } from '@/stores/preferences-store';
+import { showToast } from '@/stores/toast-store';
 import type { AgencyId } from '@/types/api';
 import type { CheckoutItem } from '@/utils/checkout-items';
+import { LOCALES } from './locale';
 
 /**
  * Opens the Payment screen for `items`. While an earlier payment has no result, the screen shows
@@ -10,7 +13,10 @@ import type { CheckoutItem } from '@/utils/checkout-items';
  */
 export function openCheckout(items: CheckoutItem[], omittedAgencies: AgencyId[] = []): void {
   const { paymentId, isAwaitingResult } = checkoutStore.getState();
-  if (!isAwaitingResult) {
+  if (isAwaitingResult) {
+    const { t } = LOCALES[preferencesStore.getState().language];
+    showToast(t('payments.earlierPaymentFirst'), 'info');
+  } else {
     checkoutStore.setState({ items, omittedAgencies, paymentId: paymentId ?? randomUUID() });
   }
   router.navigate('/payments/new');

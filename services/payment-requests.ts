@@ -10,6 +10,8 @@ export type PaymentOutcome =
   /** The server has no payment with this id. A delayed request can still create it. */
   | { type: 'not_received' }
   | { type: 'pending' }
+  /** A delayed earlier request took this id, so the result to wait for is that payment's. */
+  | { type: 'id_conflict' }
   /** No usable response arrived, so the card may or may not have been charged. */
   | { type: 'unknown' };
 
@@ -39,9 +41,8 @@ export async function submitPayment(
     const body = { id: paymentId, items, card };
     return getOutcomeOfPayment(await getResponseBody(client.POST('/payments', { body })));
   } catch (error) {
-    // A delayed earlier request took this id, so the result to wait for is that payment's.
     if (getErrorCode(error) === 'payment_id_conflict') {
-      return { type: 'pending' };
+      return { type: 'id_conflict' };
     }
     return isRejection(error) ? { type: 'rejected', error } : { type: 'unknown' };
   }

@@ -12,6 +12,13 @@ export function getItemTitle({ kind, agency }: CheckoutItem, t: TFunction): stri
   return t(`payments.itemTitles.${kind}`, { agency: t(`agencies.${agency}`) });
 }
 
+/** Names the first item, and counts the others. */
+export function getPaymentTitle([firstItem, ...otherItems]: CheckoutItem[], t: TFunction): string {
+  const title = firstItem ? getItemTitle(firstItem, t) : t('payments.title');
+  const count = otherItems.length;
+  return count > 0 ? t('payments.history.otherItems', { title, count }) : title;
+}
+
 export function getItemSubtitle({ kind, subject, isPartial }: CheckoutItem, t: TFunction): string {
   if (subject === null) {
     return '';

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Receipt } from '@/components/payments/Receipt';
+import { ShareReceiptButton } from '@/components/payments/ShareReceiptButton';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -16,7 +17,16 @@ export default function ReceiptScreen(): ReactElement {
   useCheckoutCompletion(paymentQuery.data);
 
   return (
-    <Screen footer={<Button label={t('common.done')} onPress={goBack} />}>
+    <Screen
+      footer={
+        <>
+          {paymentQuery.data?.status === 'succeeded' && (
+            <ShareReceiptButton payment={paymentQuery.data} />
+          )}
+          <Button label={t('common.done')} onPress={goBack} />
+        </>
+      }
+    >
       <QueryView query={paymentQuery}>{(payment) => <Receipt payment={payment} />}</QueryView>
     </Screen>
   );

@@ -4,13 +4,19 @@ import { useLocale } from '@/hooks/use-locale';
 import { openLinkAccountForm } from '@/services/navigation';
 import type { Provider } from '@/types/api';
 
-export function NoLinkedAccounts({ provider }: { provider?: Provider }): ReactElement {
+interface NoLinkedAccountsProps {
+  provider?: Provider;
+  /** Says what linking gives, where that is not bills. */
+  message?: string;
+}
+
+export function NoLinkedAccounts({ provider, message }: NoLinkedAccountsProps): ReactElement {
   const { t } = useLocale();
   return (
     <StateMessage
       icon="add-link"
       title={t('linkedAccounts.emptyTitle')}
-      message={t('linkedAccounts.emptyMessage')}
+      message={message ?? t('linkedAccounts.emptyMessage')}
       button={{ label: t('linkedAccounts.link'), onPress: () => openLinkAccountForm(provider) }}
     />
   );

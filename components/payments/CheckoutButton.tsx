@@ -9,19 +9,27 @@ interface CheckoutButtonProps {
   label: string;
   items: CheckoutItem[];
   isDisabled?: boolean;
+  /** Keeps the button enabled without items, so that a press can say what is missing. */
+  onPressWithoutItems?: () => void;
 }
 
 /** Takes `items` to the Payment screen. */
-export function CheckoutButton({ label, items, isDisabled }: CheckoutButtonProps): ReactElement {
+export function CheckoutButton({
+  label,
+  items,
+  isDisabled,
+  onPressWithoutItems,
+}: CheckoutButtonProps): ReactElement {
   const { t } = useLocale();
   const isOnline = useIsOnline();
+  const isEmpty = items.length === 0;
   const hasTooManyItems = items.length > MAX_CHECKOUT_ITEMS;
   return (
     <ActionButton
       label={label}
-      isDisabled={isDisabled || items.length === 0 || hasTooManyItems}
+      isDisabled={isDisabled || (isEmpty && !onPressWithoutItems) || hasTooManyItems}
       action={{
-        start: () => openCheckout(items),
+        start: () => (isEmpty ? onPressWithoutItems?.() : openCheckout(items)),
         isPending: false,
         isOffline: !isOnline,
         errorMessage: hasTooManyItems

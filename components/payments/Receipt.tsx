@@ -33,6 +33,7 @@ export function Receipt({ payment }: { payment: Schema<'Payment'> }): ReactEleme
           {formatAmount(payment.totalFils)}
         </Typography>
       </View>
+      {status === 'pending' && <Notice tone={tone} message={t('payments.confirmingMessage')} />}
       {failureCode && <Notice tone={tone} message={t(`payments.failures.${failureCode}`)} />}
       <PaymentItems items={payment.items} listDetails={(item) => listItemDetails(item, locale)} />
       <RowGroup>

@@ -1,3 +1,95 @@
 import type { Service } from './service';
 
-export const PAYABLES_SERVICES: Service[] = [];
+export const PAYABLES_SERVICES: Service[] = [
+  {
+    id: 'customs_topup',
+    category: 'utilities',
+    agency: 'customs',
+    access: 'account',
+    route: '/top-ups/customs',
+    icon: 'inventory-2',
+    name: { ar: 'شحن رصيد الجمارك', en: 'Customs top-up' },
+    keywords: {
+      ar: 'جمرك رسوم جمركية تخليص استيراد تصدير تعبئة حساب',
+      en: 'duty clearance import export topup recharge balance credit',
+    },
+  },
+  {
+    id: 'consumption',
+    category: 'utilities',
+    agency: 'electricity_water',
+    access: 'account',
+    route: '/consumption',
+    icon: 'bar-chart',
+    name: { ar: 'الاستهلاك', en: 'Consumption' },
+    keywords: {
+      ar: 'كهرباء مياه ماء عداد قراءة ديوا كيلوواط جالون ترشيد',
+      en: 'electricity water power usage meter reading dewa kwh gallons chart',
+    },
+  },
+  {
+    id: 'toll_topup',
+    category: 'driving',
+    agency: 'toll',
+    access: 'account',
+    route: '/top-ups/toll',
+    icon: 'toll',
+    name: { ar: 'شحن رصيد التعرفة المرورية', en: 'Road toll top-up' },
+    keywords: {
+      ar: 'سالك بوابة رسوم عبور طرق تعبئة',
+      en: 'salik gate tag topup recharge balance credit',
+    },
+  },
+  {
+    id: 'fare_card_topup',
+    category: 'transport',
+    agency: 'fare_card',
+    access: 'account',
+    route: '/top-ups/fare_card',
+    icon: 'contactless',
+    name: { ar: 'شحن رصيد بطاقة المواصلات', en: 'Fare card top-up' },
+    keywords: {
+      ar: 'نول مترو حافلة باص ترام تذكرة تعبئة',
+      en: 'nol metro bus tram transit ticket topup recharge balance credit',
+    },
+  },
+  {
+    id: 'charity_a_donation',
+    category: 'general',
+    agency: 'charity_a',
+    access: 'account',
+    route: '/donations/charity_a',
+    icon: 'volunteer-activism',
+    name: { ar: 'التبرّع لمؤسسة غيث الخيرية', en: 'Donate to Ghaith Foundation' },
+    keywords: {
+      ar: 'تبرع تبرعات صدقة زكاة خير جمعية إطعام سقيا علاج',
+      en: 'donation charity give sadaqah zakat food relief families',
+    },
+  },
+  {
+    id: 'charity_b_donation',
+    category: 'general',
+    agency: 'charity_b',
+    access: 'account',
+    route: '/donations/charity_b',
+    icon: 'favorite',
+    name: { ar: 'التبرّع لمؤسسة منارة الخيرية', en: 'Donate to Manara Foundation' },
+    keywords: {
+      ar: 'تبرع تبرعات صدقة زكاة خير جمعية أيتام كفالة',
+      en: 'donation charity give sadaqah zakat orphans sponsor',
+    },
+  },
+  {
+    id: 'land_transactions',
+    category: 'housing',
+    agency: 'land',
+    access: 'public',
+    route: '/land-transactions',
+    icon: 'insights',
+    name: { ar: 'التصرفات العقارية', en: 'Land transactions' },
+    keywords: {
+      ar: 'أراضي عقارات عقار معاملات مبيعات صفقات سوق أملاك',
+      en: 'real estate property sales deals market statistics dld',
+    },
+  },
+];

@@ -8,6 +8,7 @@ import { getCheckoutFailure, type CheckoutFailure } from '@/services/checkout-fa
 import { submitPayment, type PaymentOutcome } from '@/services/payment-requests';
 import { PERSONAL_QUERY_FILTER } from '@/services/query-client';
 import { checkoutStore } from '@/stores/checkout-store';
+import { showToast } from '@/stores/toast-store';
 import type { Schema } from '@/types/api';
 import { useAction, type Action } from '../use-action';
 import { useLocale } from '../use-locale';
@@ -30,6 +31,10 @@ export function useCheckout(paymentId: string): Checkout {
   const handleOutcome = useCallback(
     (outcome: PaymentOutcome) => {
       setLastOutcome(outcome);
+      if (outcome.type === 'id_conflict') {
+        showToast(t('errors.payment_id_conflict'), 'warning');
+        return;
+      }
       if (outcome.type === 'pending' || outcome.type === 'unknown') {
         return;
       }
@@ -49,7 +54,7 @@ export function useCheckout(paymentId: string): Checkout {
       const nextPaymentId = outcome.type === 'final' ? randomUUID() : paymentId;
       checkoutStore.setState({ paymentId: nextPaymentId, isAwaitingResult: false });
     },
-    [api, paymentId, queryClient],
+    [api, paymentId, queryClient, t],
   );
 
   const payAction = useAction({

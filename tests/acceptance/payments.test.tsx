@@ -1,10 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
+import { payThroughApi } from '@/dev/backend/payments';
 import { TEST_CARD_NUMBERS } from '@/server/dev/test-cards';
-import { backend, launchApp, restartApp } from '../support/app';
+import { backend, launchApp, restartApp, waitUntilCached } from '../support/app';
 import { createUserWithBill, listPayments } from '../support/bills';
+import { mockKeychain } from '../support/native-mocks/secure-store';
 import { failRequest, interceptRequests, sentRequests, setOnline } from '../support/network';
 import { fillCard, fillField, payByCard, pressButton, pressControl } from '../support/user-actions';
 
@@ -72,10 +74,8 @@ it('succeeds under a new payment id after a declined card, with a haptic for eac
 it('says that a bill was paid elsewhere, and refreshes the list', async () => {
   const user = await openCardSheet();
   const [bill] = (await backend.callApi(user, 'GET', '/bills')).items;
-  await backend.callApi(user, 'POST', '/payments', {
-    id: randomUUID(),
+  await payThroughApi(backend, user, {
     items: [{ kind: 'bill', refId: bill.id, amountFils: bill.amountDueFils }],
-    card: { number: TEST_CARD_NUMBERS.succeeds, expiryMonth: 12, expiryYear: 2039, cvc: '123' },
   });
 
   await payByCard();
@@ -110,6 +110,31 @@ it('ends in a clear failure when the gateway never received the charge', async (
   expect(await screen.findByText(/^The payment did not go through/)).toBeVisible();
 });
 
+it('says that the payment on screen is an earlier one that has no result yet', async () => {
+  await openCardSheet();
+  await backend.setFault('payments', 'unavailable');
+  await payByCard();
+  await screen.findByText(/^There is no need to pay again/);
+  await pressButton('Go back');
+
+  await pressButton(/^Pay 1 bill/);
+
+  expect(await screen.findByText(/^This is your earlier payment/)).toBeVisible();
+});
+
+it("writes no card number or CVC to the phone's storage", async () => {
+  const user = await openCardSheet();
+  await payByCard();
+  await findReceipt();
+  await waitUntilCached((await listPayments(user))[0].receiptNumber);
+
+  // The mock's setItem also goes through multiSet, so this holds every value ever written.
+  const writes = [...jest.mocked(AsyncStorage.multiSet).mock.calls, ...mockKeychain].join();
+
+  expect(writes).toContain('"isAwaitingResult":true');
+  expect(writes).not.toMatch(/4242 ?4242|"739"|"cvc"/);
+});
+
 describe('when the connection drops just before Pay', () => {
   async function payWithoutConnection() {
     const user = await openCardSheet();
@@ -140,5 +165,16 @@ describe('when the connection drops just before Pay', () => {
 
     await findReceipt();
     expect(await listPayments(user)).toMatchObject([{ id: droppedPaymentId }]);
+  });
+
+  it('says so when a delayed request with other items took the payment id', async () => {
+    const { user, droppedPaymentId } = await payWithoutConnection();
+    const items = [{ kind: 'donation', refId: 'charity_a', amountFils: 1000 }];
+    await payThroughApi(backend, user, { id: droppedPaymentId, items });
+
+    await pressButton(/^Pay AED/);
+
+    expect(await screen.findByText(/^An earlier payment of yours reached us first/)).toBeVisible();
+    expect(await screen.findByText('Donation to Ghaith Foundation')).toBeVisible();
   });
 });

@@ -40,6 +40,7 @@ export const payments = {
     'There is no need to pay again. You can close the app, and the result will be here when you return.',
   connectionLost: 'The connection dropped. We will check this payment as soon as it is back.',
   notReceived: 'Your payment did not reach us, and you were not charged. Try again.',
+  earlierPaymentFirst: 'This is your earlier payment. Start the new one once you see its result.',
   failures: {
     card_declined: 'Your bank declined this card. You were not charged. Try another card.',
     card_expired: 'This card has expired. You were not charged. Try another card.',

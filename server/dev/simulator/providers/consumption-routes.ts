@@ -1,4 +1,7 @@
-import { searchMeterReadings, type MeterReading } from '../../../src/modules/consumption/gateway.js';
+import {
+  searchMeterReadings,
+  type MeterReading,
+} from '../../../src/modules/consumption/gateway.js';
 import { addMonthsToDate, getMonthOfDate } from '../../../src/utils/city-date.js';
 import { getSeededInteger } from '../random.js';
 import type { SimulatorRoutes } from '../start-simulator.js';

@@ -49,22 +49,28 @@ const topUpRoutes: SimulatorRoutes = async (_server, { simulator }) => {
     }),
   }));
 
-  simulator.creditHandlers.set('topup', ({ agency, agencyReference: accountNumber, amountFils }) => {
-    const provider = agency as TopUpProvider;
-    const balance = findBalance({ provider, accountNumber });
-    const options = balance && getAmountOptions(provider, balance.amountFils);
-    // Another top-up can have used up the capacity since this one was priced.
-    if (!options || amountFils > options.maximumFils) {
-      return { failureCode: 'item_unavailable' };
-    }
-    const newBalance = { amountFils: balance.amountFils + amountFils, version: balance.version + 1 };
-    return {
-      applyCredit: () => {
-        balances.set(accountNumber, newBalance);
-        return { balance: newBalance };
-      },
-    };
-  });
+  simulator.creditHandlers.set(
+    'topup',
+    ({ agency, agencyReference: accountNumber, amountFils }) => {
+      const provider = agency as TopUpProvider;
+      const balance = findBalance({ provider, accountNumber });
+      const options = balance && getAmountOptions(provider, balance.amountFils);
+      // Another top-up can have used up the capacity since this one was priced.
+      if (!options || amountFils > options.maximumFils) {
+        return { failureCode: 'item_unavailable' };
+      }
+      const newBalance = {
+        amountFils: balance.amountFils + amountFils,
+        version: balance.version + 1,
+      };
+      return {
+        applyCredit: () => {
+          balances.set(accountNumber, newBalance);
+          return { balance: newBalance };
+        },
+      };
+    },
+  );
 };
 
 export default topUpRoutes;

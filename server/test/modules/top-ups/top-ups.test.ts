@@ -59,14 +59,19 @@ describe('GET /top-ups/{provider}', () => {
 });
 
 describe('a top-up', () => {
-  it.each(['toll', 'fare_card', 'customs'])('puts the new %s balance on the receipt', async (agency) => {
-    const { accountNumber, payTopUp } = await createUserWithAccount(agency);
-    await payTopUp(10_000);
+  it.each(['toll', 'fare_card', 'customs'])(
+    'puts the new %s balance on the receipt',
+    async (agency) => {
+      const { accountNumber, payTopUp } = await createUserWithAccount(agency);
+      await payTopUp(10_000);
 
-    const payment = await payTopUp(15_000);
+      const payment = await payTopUp(15_000);
 
-    expect(payment.items).toMatchObject([{ agency, subject: accountNumber, balanceFils: 25_000 }]);
-  });
+      expect(payment.items).toMatchObject([
+        { agency, subject: accountNumber, balanceFils: 25_000 },
+      ]);
+    },
+  );
 
   it.each([
     ['toll', 4999, 'amount_below_minimum', { minimumFils: 5000 }],

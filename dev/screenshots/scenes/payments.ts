@@ -1,0 +1,60 @@
+import { TEST_CARD_NUMBERS } from '@/server/dev/test-cards';
+import { payThroughApi } from '../../backend/payments';
+import type { BackendUser, TemporaryBackend } from '../../backend/temporary-backend';
+import { payByCard } from '../payment-steps';
+import { fillField, pressButton, RESIDENT, type Scene } from '../scene';
+
+async function createUserWithFareCards(backend: TemporaryBackend): Promise<BackendUser> {
+  const user = await backend.signIn();
+  await backend.linkNewAccount(user, 'fare_card');
+  await backend.linkNewAccount(user, 'fare_card');
+  return user;
+}
+
+async function createUserWithPayments(backend: TemporaryBackend): Promise<BackendUser> {
+  const user = await backend.signIn();
+  const account = await backend.linkNewAccount(user, 'toll');
+  const topUp = { kind: 'topup', refId: account.id, amountFils: 20_000 } as const;
+  const donation = { kind: 'donation', refId: 'charity_b', amountFils: 2500 } as const;
+  await payThroughApi(backend, user, { items: [topUp, donation] });
+  await payThroughApi(backend, user, { items: [donation], cardNumber: TEST_CARD_NUMBERS.declined });
+  await payThroughApi(backend, user, { items: [donation] });
+  await backend.setFault('toll', 'reject_credit');
+  await payThroughApi(backend, user, { items: [topUp] });
+  await backend.clearFaults();
+  return user;
+}
+
+const scenes: Scene[] = [
+  {
+    name: 'top-up',
+    route: '/top-ups/fare_card',
+    user: RESIDENT,
+    interact: ({ page }) => page.getByRole('radio').nth(1).click(),
+  },
+  {
+    name: 'top-up-invalid',
+    route: '/top-ups/toll',
+    user: RESIDENT,
+    async interact({ page, t }) {
+      await fillField(page, t('payments.amount.label'), '75');
+      await pressButton(page, t('topUps.topUp'));
+    },
+  },
+  {
+    name: 'top-up-receipt',
+    route: '/top-ups/fare_card',
+    user: createUserWithFareCards,
+    async interact(context) {
+      const { page, t } = context;
+      await fillField(page, t('payments.amount.label'), '35');
+      await pressButton(page, t('topUps.topUp'));
+      await payByCard(context, 3500);
+      await page.getByText(t('payments.receipt.number')).waitFor();
+    },
+  },
+  { name: 'donation', route: '/donations/charity_a', user: RESIDENT },
+  { name: 'history', route: '/payments', user: createUserWithPayments },
+];
+
+export default scenes;
