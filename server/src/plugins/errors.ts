@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
-import { isConnectionError } from '../database/errors.js';
+import { isConnectionError, isMissingUserError } from '../database/errors.js';
 import { ApiError } from '../errors/api-error.js';
 import type { ErrorCode } from '../errors/error-codes.js';
 import { PROBLEM_MEDIA_TYPE } from '../errors/problem.js';
@@ -14,6 +14,9 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   if (error.statusCode !== undefined && error.statusCode < 500) {
     const code = ERROR_CODE_BY_FASTIFY_STATUS[error.statusCode] ?? 'validation_failed';
     return new ApiError(code, error.message);
+  }
+  if (isMissingUserError(error)) {
+    return new ApiError('unauthorized', 'The user was deleted during the request');
   }
   request.log.error({ err: error }, 'request failed');
   return isConnectionError(error)

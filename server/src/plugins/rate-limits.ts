@@ -4,10 +4,12 @@ import { MINUTE_MS } from '../utils/time.js';
 
 const REQUESTS_PER_MINUTE = 60;
 
+export const ROUTE_RATE_LIMIT_NAMES = ['lookup', 'link', 'payment', 'submission'] as const;
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Routes with the same value share one counter per user, or per IP address for guests. */
-    rateLimit?: 'lookup' | 'link' | 'payment' | 'submission';
+    rateLimit?: (typeof ROUTE_RATE_LIMIT_NAMES)[number];
   }
 }
 

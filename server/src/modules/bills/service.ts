@@ -7,6 +7,7 @@ import { listLinkedAccounts } from '../linked-accounts/repository.js';
 import { searchBills } from './gateway.js';
 import {
   deleteUnconfirmedBills,
+  deleteUnlinkedBills,
   listUserBills,
   storeBills,
   type AccountKey,
@@ -67,6 +68,10 @@ export async function listBills(dependencies: Dependencies, userId: string): Pro
 
   const visibleSince = addMilliseconds(clock.now(), -PAID_BILL_VISIBILITY_MS);
   const bills = await listUserBills(database, userId);
+  // If the user was deleted during the gateway call, the refresh has restored their bills.
+  if (accounts.length > 0 && bills.length === 0) {
+    await deleteUnlinkedBills(database, accounts);
+  }
   const items = bills
     .filter((bill) => bill.paidAt === null || bill.paidAt > visibleSince)
     .map((bill) => ({

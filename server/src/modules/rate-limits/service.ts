@@ -12,13 +12,19 @@ interface RateLimit {
   windowMs: number;
 }
 
+type RateLimitKey = Pick<RateLimit, 'name' | 'subject'>;
+
+function hashRateLimitKey(secret: string, { name, subject }: RateLimitKey): Buffer {
+  return computeHmac(secret, 'rate_limit', name, subject);
+}
+
 /** Counts one request in a fixed window that all replicas share. Throws above `maxCount`. */
 export async function enforceRateLimit(
   { database, clock, config }: Dependencies,
   { name, subject, maxCount, windowMs }: RateLimit,
 ): Promise<void> {
   const now = clock.now();
-  const keyHash = computeHmac(config.HMAC_SECRET, 'rate_limit', name, subject);
+  const keyHash = hashRateLimitKey(config.HMAC_SECRET, { name, subject });
   const nextExpiresAt = addMilliseconds(now, windowMs);
 
   // LAST_INSERT_ID(value) returns the new count as insertId, so the increment and read are atomic.
@@ -42,4 +48,12 @@ export async function enforceRateLimit(
   throw new ApiError('rate_limited', `Rate limit ${name} allows ${maxCount} per ${windowMs} ms`, {
     params: { retryAfterSeconds: getSecondsUntil(window?.expiresAt ?? now, now) },
   });
+}
+
+export async function deleteRateLimits(
+  { database, config }: Dependencies,
+  keys: RateLimitKey[],
+): Promise<void> {
+  const keyHashes = keys.map((key) => hashRateLimitKey(config.HMAC_SECRET, key));
+  await database.deleteFrom('rateLimits').where('keyHash', 'in', keyHashes).execute();
 }
