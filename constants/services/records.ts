@@ -1,3 +1,108 @@
 import type { Service } from './service';
 
-export const RECORDS_SERVICES: Service[] = [];
+export const RECORDS_SERVICES: Service[] = [
+  {
+    id: 'visas',
+    category: 'visas',
+    agency: 'residency',
+    access: 'account',
+    route: '/visas',
+    icon: 'badge',
+    name: { ar: 'تأشيراتي وأذوناتي', en: 'My visas and permits' },
+    keywords: {
+      ar: 'إقامة إقامتي تأشيرة فيزا إذن دخول انتهاء صلاحية جوازات',
+      en: 'residency residence entry permit iqama expiry validity immigration gdrfa',
+    },
+  },
+  {
+    id: 'dependant_visas',
+    category: 'visas',
+    agency: 'residency',
+    access: 'account',
+    route: '/visas/dependants',
+    icon: 'family-restroom',
+    name: { ar: 'تأشيرات المكفولين', en: "Dependants' visas" },
+    keywords: {
+      ar: 'إقامة تأشيرة فيزا أسرة عائلة زوجة أبناء كفالة معالين تابعين عمالة',
+      en: 'dependents family sponsor spouse wife husband children maid residency entry permit',
+    },
+  },
+  {
+    id: 'visa_tracking',
+    category: 'visas',
+    agency: 'residency',
+    access: 'account',
+    route: '/visa-tracking',
+    icon: 'manage-search',
+    name: { ar: 'تتبّع طلب تأشيرة', en: 'Track a visa application' },
+    keywords: {
+      ar: 'حالة متابعة استعلام معاملة ملف إقامة فيزا زيارة سياحة إذن دخول',
+      en: 'status file number entry permit visit tourist residency immigration tracking',
+    },
+  },
+  {
+    id: 'rent_calculator',
+    category: 'housing',
+    agency: 'land',
+    access: 'public',
+    route: '/rent-calculator',
+    icon: 'calculate',
+    name: { ar: 'حاسبة زيادة الإيجار', en: 'Rent increase calculator' },
+    keywords: {
+      ar: 'مؤشر إيجارات ريرا مالك مستأجر رفع أجرة شقة',
+      en: 'rera rental index landlord tenant raise hike cap',
+    },
+  },
+  {
+    id: 'tenancy_contracts',
+    category: 'housing',
+    agency: 'land',
+    access: 'account',
+    route: '/tenancy',
+    icon: 'apartment',
+    name: { ar: 'عقود الإيجار', en: 'Tenancy contracts' },
+    keywords: {
+      ar: 'إيجاري عقد سكن شقة فيلا مستأجر عقار',
+      en: 'ejari lease rent rental agreement flat apartment villa tenant',
+    },
+  },
+  {
+    id: 'loan_calculator',
+    category: 'housing',
+    agency: null,
+    access: 'national',
+    route: '/loan-calculator',
+    icon: 'account-balance',
+    name: { ar: 'حاسبة قرض الإسكان', en: 'Housing loan calculator' },
+    keywords: {
+      ar: 'قروض قسط أقساط تمويل رهن بيت مسكن مواطن',
+      en: 'mortgage instalment installment monthly payment finance home emirati',
+    },
+  },
+  {
+    id: 'housing_applications',
+    category: 'housing',
+    agency: 'housing',
+    access: 'national',
+    route: '/housing-applications',
+    icon: 'real-estate-agent',
+    name: { ar: 'طلبات الإسكان', en: 'Housing applications' },
+    keywords: {
+      ar: 'حالة طلب منحة أرض قرض بناء مسكن مواطن',
+      en: 'status grant land plot loan home emirati',
+    },
+  },
+  {
+    id: 'licences',
+    category: 'business',
+    agency: 'economy',
+    access: 'account',
+    route: '/licences',
+    icon: 'storefront',
+    name: { ar: 'الرخص التجارية', en: 'Trade licences' },
+    keywords: {
+      ar: 'رخصة ترخيص تجديد شركة مؤسسة محل اقتصادية',
+      en: 'license renew renewal business company shop commercial ded',
+    },
+  },
+];

@@ -9,4 +9,9 @@ export const identity = {
   nationalIdHint: 'The 15 digits on the front of your card, starting with 784',
   changeNationalId: 'Use another ID number',
   verified: 'Your ID is verified',
+  expiresToday: 'Expires today',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  daysSinceExpiry_one: 'Expired {{count}} day ago',
+  daysSinceExpiry_other: 'Expired {{count}} days ago',
 } as const;

@@ -1,4 +1,4 @@
-import { listRentBands } from '../../../src/modules/rent-calculator/gateway.js';
+import { listRentBands } from '../../../src/modules/calculators/gateway.js';
 import { searchTenancyContracts } from '../../../src/modules/tenancy/gateway.js';
 import type { TenancyContract } from '../../../src/modules/tenancy/schemas.js';
 import { addDaysToDate, addMonthsToDate } from '../../../src/utils/city-date.js';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { RENT_BANDS } from '../../../dev/simulator/land/tenancy-fixtures.js';
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
-import { listRentBands } from '../../../src/modules/rent-calculator/gateway.js';
+import { listRentBands } from '../../../src/modules/calculators/gateway.js';
 import { signInVerified } from '../../support/identity.js';
 import { startTestServer } from '../../support/test-server.js';
 

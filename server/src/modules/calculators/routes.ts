@@ -4,7 +4,7 @@ import { listRentBands } from './gateway.js';
 
 const CACHE_TTL_SECONDS = 3600;
 
-const rentCalculatorRoutes: FastifyPluginAsyncTypebox = async (app) => {
+const calculatorRoutes: FastifyPluginAsyncTypebox = async (app) => {
   await app.register(httpCachingPlugin, { maxAgeSeconds: CACHE_TTL_SECONDS });
   const loadRentBands = app.publicData.createLoader(listRentBands, CACHE_TTL_SECONDS);
 
@@ -14,7 +14,7 @@ const rentCalculatorRoutes: FastifyPluginAsyncTypebox = async (app) => {
       config: { access: 'public', errorCodes: ['agency_unavailable'] },
       schema: {
         operationId: 'listRentBands',
-        tags: ['rent-calculator'],
+        tags: ['calculators'],
         summary: listRentBands.summary,
         response: { 200: listRentBands.response },
       },
@@ -23,4 +23,4 @@ const rentCalculatorRoutes: FastifyPluginAsyncTypebox = async (app) => {
   );
 };
 
-export default rentCalculatorRoutes;
+export default calculatorRoutes;

@@ -1,0 +1,1 @@
+export { LoanCalculator as default } from '@/components/calculators/LoanCalculator';

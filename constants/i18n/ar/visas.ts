@@ -1,0 +1,32 @@
+import type { ArabicDictionary } from '../arabic-dictionary';
+import type { visas as english } from '../en/visas';
+
+export const visas: ArabicDictionary<typeof english> = {
+  titles: { self: 'تأشيراتي وأذوناتي', dependant: 'تأشيرات المكفولين' },
+  holder: 'صاحب التأشيرة',
+  relations: { self: 'تأشيراتي', dependant: 'المكفولون' },
+  types: { residency: 'تأشيرة إقامة', entry_permit: 'إذن دخول' },
+  statuses: { active: 'قيد السريان', expired: 'انتهت الصلاحية', cancelled: 'تم الإلغاء' },
+  fileNumber: 'رقم الملف',
+  expiry: 'تاريخ الانتهاء',
+  emptyTitles: { self: 'لا توجد تأشيرات باسمك', dependant: 'لا يوجد أحد على كفالتك' },
+  emptyMessage: 'إن كنت قد تقدّمت بطلب تأشيرة أو إذن دخول، فتتبّعه برقم الملف.',
+  trackApplication: 'تتبّع طلب',
+  tracking: {
+    formatHint: '3 أرقام، ثم السنة، ثم 7 أرقام',
+    submit: 'تتبّع',
+    recent: 'طلبات تتابعها',
+    emptyTitle: 'اعرف إلى أين وصل طلبك',
+    emptyMessage: 'تجد رقم الملف في إيصال الطلب، ولا حاجة إلى بطاقة هوية.',
+    progress: 'مراحل الطلب',
+    willNotify: 'سنرسل إليك إشعارًا عند تغيّر الحالة.',
+    statuses: {
+      submitted: 'تم التقديم',
+      under_review: 'قيد المراجعة',
+      documents_required: 'مستندات مطلوبة',
+      approved: 'تمت الموافقة',
+      issued: 'تم الإصدار',
+      rejected: 'مرفوض',
+    },
+  },
+};

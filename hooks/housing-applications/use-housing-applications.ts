@@ -1,0 +1,12 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useDependencies } from '@/context/dependencies';
+import type { Schema } from '@/types/api';
+import { useIdentityQuery } from '../identity/use-identity-query';
+
+export function useHousingApplications(): UseQueryResult<
+  { items: Schema<'HousingApplication'>[] },
+  unknown
+> {
+  const { api } = useDependencies();
+  return useIdentityQuery(api.queryOptions('get', '/housing-applications'));
+}

@@ -1,0 +1,78 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@/constants/time';
+import {
+  backend,
+  launchApp,
+  readDeviceStorage,
+  restartApp,
+  setPhoneTime,
+  waitUntilCached,
+} from '../support/app';
+import { fillField, pressButton } from '../support/user-actions';
+
+async function verifyThroughApi(user, { nationalId, mobile }) {
+  const { requestId } = await backend.callApi(user, 'POST', '/me/identity/code', { nationalId });
+  const code = (await backend.listCodes(mobile)).at(-1);
+  await backend.callApi(user, 'POST', '/me/identity/verify', { requestId, code });
+}
+
+async function submitNationalId(nationalId: string) {
+  await pressButton(/^Verify your ID/);
+  await fillField('National ID number', nationalId);
+  await pressButton('Send code');
+}
+
+async function verifyOnScreen({ nationalId, mobile }) {
+  await submitNationalId(nationalId);
+  await screen.findByLabelText('6-digit code');
+  await fillField('6-digit code', (await backend.listCodes(mobile)).at(-1));
+}
+
+async function createLicenceOwner() {
+  const person = await backend.callSimulator('POST', '/control/people', {});
+  await backend.callSimulator('POST', '/control/licences', { subjectId: person.subjectId });
+  return person;
+}
+
+it("returns to the calling screen, which then lists the user's records", async () => {
+  await launchApp({ route: '/licences', user: await backend.signIn() });
+
+  await verifyOnScreen(await createLicenceOwner());
+
+  expect(await screen.findByText('Lantern Bookshop')).toBeVisible();
+});
+
+it.each(['/categories/housing', '/loan-calculator'])(
+  'gives a national the loan calculator after verifying from %s',
+  async (route) => {
+    const person = await backend.callSimulator('POST', '/control/people', { isNational: true });
+    await launchApp({ route, user: await backend.signIn() });
+
+    await verifyOnScreen(person);
+
+    expect(await screen.findByText('Housing loan calculator')).toBeVisible();
+  },
+);
+
+it('keeps an unknown ID in its field, above the reason', async () => {
+  await launchApp({ route: '/tenancy', user: await backend.signIn() });
+
+  await submitNationalId('784000000000000');
+
+  expect(await screen.findByText(/^The identity agency doesn't know this number/)).toBeVisible();
+  expect(screen.getByLabelText('National ID number')).toHaveDisplayValue('784-0000-0000000-0');
+});
+
+it('removes the records from the phone once the ID has moved to another account', async () => {
+  const [user, person] = [await backend.signIn(), await createLicenceOwner()];
+  await verifyThroughApi(user, person);
+  await launchApp({ route: '/licences', user });
+  await waitUntilCached('Lantern Bookshop');
+  await verifyThroughApi(await backend.signIn(), person);
+  setPhoneTime(Date.now() + MINUTE_MS);
+
+  await restartApp('/licences');
+
+  expect(await screen.findByRole('button', { name: 'Verify your ID' })).toBeVisible();
+  await waitFor(async () => expect(await readDeviceStorage()).not.toContain('Lantern Bookshop'));
+});
