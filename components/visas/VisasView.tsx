@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { IdentityRecordList } from '@/components/identity/IdentityRecordList';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -23,16 +23,12 @@ export function VisasView({ initialRelation }: { initialRelation: VisaRelation }
       title={t(`visas.titles.${relation}`)}
       isScrollable={false}
       footer={
-        <ActionButton
+        <Button
           variant="secondary"
           icon="manage-search"
           label={t('visas.trackApplication')}
-          action={{
-            start: () => router.navigate('/visa-tracking'),
-            isPending: false,
-            isOffline: !isOnline,
-            errorMessage: null,
-          }}
+          isDisabled={!isOnline}
+          onPress={() => router.navigate('/visa-tracking')}
         />
       }
     >

@@ -5,11 +5,13 @@ import { useLocale } from '../use-locale';
 import { useToday } from '../use-now';
 
 const EXPIRY_WARNING_DAYS = 30;
+/** A record that expired longer ago than this is no longer highlighted. */
+const RECENT_EXPIRY_DAYS = 90;
 
 interface RecordValidity<Status> {
   status: Status | 'expired';
   tone: Tone;
-  /** The days until or since the expiry. Null for a record that is not in force for another reason. */
+  /** The days left of an active record, or the days since a recent expiry. */
   expiryText: string | null;
 }
 
@@ -20,8 +22,12 @@ export function useRecordValidity<Status extends RecordStatus>(
 ): RecordValidity<Status> {
   const { t } = useLocale();
   const daysLeft = countDaysBetween(useToday(), expiry);
+  const hasExpired = daysLeft < 0 && (status === 'active' || status === 'expired');
 
-  if (daysLeft < 0 && (status === 'active' || status === 'expired')) {
+  if (hasExpired && -daysLeft > RECENT_EXPIRY_DAYS) {
+    return { status: 'expired', tone: 'neutral', expiryText: null };
+  }
+  if (hasExpired) {
     const expiryText = t('identity.daysSinceExpiry', { count: -daysLeft });
     return { status: 'expired', tone: RECORD_STATUS_TONES.expired, expiryText };
   }

@@ -16,6 +16,8 @@ export const calculators: ArabicDictionary<typeof english> = {
     firstBand: 'دون المتوسط حتى {{maxPercent, number}}%',
     middleBand: 'دون المتوسط بأكثر من {{minPercent, number}}% حتى {{maxPercent, number}}%',
     lastBand: 'دون المتوسط بأكثر من {{minPercent, number}}%',
+    // The Arabic letter mark orders the sign as it is inside an Arabic sentence.
+    percent: '\u061c{{percent, number}}%',
     applicableBand: 'تنطبق على إيجارك',
   },
   loan: {

@@ -13,6 +13,7 @@ export const calculators = {
     firstBand: 'Up to {{maxPercent, number}}% below average',
     middleBand: 'Over {{minPercent, number}}% to {{maxPercent, number}}% below average',
     lastBand: 'Over {{minPercent, number}}% below average',
+    percent: '{{percent, number}}%',
     applicableBand: 'Applies to your rent',
   },
   loan: {
