@@ -1,40 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
+import { FormSelectField } from '@/components/ui/FormSelectField';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { SelectField } from '@/components/ui/SelectField';
 import type { RateValues } from '@/hooks/shipments/use-rate-form';
 import { useLocale } from '@/hooks/use-locale';
 import type { Schema } from '@/types/api';
 import { GRAMS_PER_KILOGRAM, parseWeight } from '@/utils/weight';
-
-interface ShippingLocationFieldProps {
-  control: Control<RateValues>;
-  name: 'origin' | 'destination';
-  locations: Schema<'ShippingLocation'>[];
-}
-
-function ShippingLocationField({
-  control,
-  name,
-  locations,
-}: ShippingLocationFieldProps): ReactElement {
-  const { t, language } = useLocale();
-  const rules = { required: t(`shipments.${name}Required`) };
-  const { field, fieldState } = useController({ control, name, rules });
-  const options = locations.map((location) => ({
-    value: location.code,
-    label: location.name[language],
-  }));
-  return (
-    <SelectField
-      label={t(`shipments.${name}`)}
-      options={[{ value: '', label: t('common.choose') }, ...options]}
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
-    />
-  );
-}
 
 interface RateFieldsProps {
   control: Control<RateValues>;
@@ -42,11 +13,15 @@ interface RateFieldsProps {
 }
 
 export function RateFields({ control, options }: RateFieldsProps): ReactElement {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { origins, destinations, maximumWeightGrams } = options;
   const weightLimit = t('shipments.weightLimit', {
     kilograms: maximumWeightGrams / GRAMS_PER_KILOGRAM,
   });
+
+  function createOption({ code, name }: Schema<'ShippingLocation'>): { value: string; label: string } {
+    return { value: code, label: name[language] };
+  }
 
   function validateWeight(text: string): string | undefined {
     const { error } = parseWeight(text, maximumWeightGrams);
@@ -58,8 +33,8 @@ export function RateFields({ control, options }: RateFieldsProps): ReactElement 
 
   return (
     <>
-      <ShippingLocationField control={control} name="origin" locations={origins} />
-      <ShippingLocationField control={control} name="destination" locations={destinations} />
+      <FormSelectField control={control} name="origin" rules={{ required: t('shipments.originRequired') }} label={t('shipments.origin')} options={origins.map(createOption)} />
+      <FormSelectField control={control} name="destination" rules={{ required: t('shipments.destinationRequired') }} label={t('shipments.destination')} options={destinations.map(createOption)} />
       <FormTextField
         control={control}
         name="weight"

@@ -25,6 +25,8 @@ export function FreeTextField(props: TextFieldProps): ReactElement {
     <FormTextField
       {...props}
       multiline
+      // The field grows instead, so that the screen keeps the caret above the keyboard on iOS.
+      scrollEnabled={false}
       name="text"
       rules={{ validate: validateText }}
       hint={t('submissions.textCounter', { length: countCharacters(text), maxLength })}

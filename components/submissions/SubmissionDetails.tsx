@@ -44,7 +44,8 @@ export function SubmissionDetails({
       </Typography>
       <SectionTitle title={t('submissions.content')} />
       <Card className="p-3.5">
-        <Typography selectable>{text}</Typography>
+        {/* The text can be in either language, whichever the app is in. */}
+<Typography selectable style={{ writingDirection: 'auto' }}>{text}</Typography>
       </Card>
       {children}
       {photoId !== null && <StoredPhoto id={photoId} />}

@@ -30,6 +30,7 @@ export function SubmissionListScreen<Item extends Submission>({
   notice,
 }: SubmissionListScreenProps<Item>): ReactElement {
   const { t, formatDate } = useLocale();
+  const hasItems = Boolean(query.data?.items.length);
 
   function renderRow(item: Item): ReactElement {
     const heading = getHeading(item, t);
@@ -54,7 +55,7 @@ export function SubmissionListScreen<Item extends Submission>({
   return (
     <Screen
       title={t(`${area}.title`)}
-      isScrollable={false}
+      isScrollable={!hasItems}
       footer={
         <Button
           icon="add"
@@ -63,7 +64,8 @@ export function SubmissionListScreen<Item extends Submission>({
         />
       }
     >
-      <QueryView query={query}>
+      {!hasItems && notice}
+      <QueryView query={query} emptyState={emptyState}>
         {({ items }) => (
           <RowList
             items={items}
@@ -72,7 +74,6 @@ export function SubmissionListScreen<Item extends Submission>({
             getSectionTitle={() => t(`${area}.listTitle`)}
             renderRow={renderRow}
             header={notice}
-            footer={items.length === 0 ? emptyState : null}
           />
         )}
       </QueryView>

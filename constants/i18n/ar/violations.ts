@@ -27,7 +27,6 @@ export const violations: ArabicDictionary<typeof english> = {
   movePin: 'اضغط على الخريطة لنقل العلامة',
   atPosition: 'العلامة في موقعك الحالي. اضغط على الخريطة لنقلها.',
   searchAddress: 'ابحث عن عنوان',
-  noAddress: 'لم نعثر على العنوان. جرّب اسم المنطقة أو اضغط على الخريطة.',
   text: 'الوصف',
   textPlaceholder: 'ماذا حدث ومتى؟ اذكر رقم اللوحة إن رأيته.',
   number: 'الرقم المرجعي',

@@ -24,7 +24,6 @@ export const violations = {
   movePin: 'Tap the map to move the pin',
   atPosition: 'The pin is where you are. Tap the map to move it.',
   searchAddress: 'Search for an address',
-  noAddress: 'No address found. Try the area name, or tap the map.',
   text: 'Description',
   textPlaceholder: 'What happened and when? Add a plate number if you saw one.',
   number: 'Reference number',

@@ -46,6 +46,7 @@ const scenes: Scene[] = [
     user: RESIDENT,
     interact: ({ page, t }) => pressButton(page, t('violations.categories.illegal_parking')),
   },
+  { name: 'maintenance-list', route: '/maintenance', user: NATIONAL },
   {
     name: 'maintenance-incomplete',
     route: '/maintenance/new',
