@@ -11,6 +11,21 @@ import type { ReceiptDetail } from '@/services/payment-details';
 import { getItemSubtitle, getItemTitle } from '@/services/payment-text';
 import { sumAmountsFils, type CheckoutItem } from '@/utils/checkout-items';
 
+/** Inset, so that a balance is not read as part of the total. */
+function ItemDetails({ details }: { details: ReceiptDetail[] }): ReactElement | null {
+  const { tw } = useTheme();
+  if (details.length === 0) {
+    return null;
+  }
+  return (
+    <View style={tw('mx-3.5 mb-3 rounded-control bg-background')}>
+      {details.map((detail) => (
+        <DetailRow key={detail.label} {...detail} />
+      ))}
+    </View>
+  );
+}
+
 interface PaymentItemsProps<Item> {
   items: Item[];
   /** Returns the rows that follow an item. */
@@ -33,9 +48,7 @@ export function PaymentItems<Item extends CheckoutItem>({
             subtitle={getItemSubtitle(item, t)}
             trailing={<Typography weight="semibold">{formatAmount(item.amountFils)}</Typography>}
           />
-          {listDetails?.(item).map((detail) => (
-            <DetailRow key={detail.label} {...detail} />
-          ))}
+          {listDetails && <ItemDetails details={listDetails(item)} />}
         </View>
       ))}
       <View accessible style={tw('flex-row flex-wrap justify-between gap-x-3 px-3.5 py-2.5')}>

@@ -87,7 +87,8 @@ export function BarChart({ points, selectedIndex, onSelect }: BarChartProps): Re
               // A value of 0 keeps a visible bar, unlike a gap.
               minHeight={2}
               spacing={spacing}
-              initialSpacing={spacing / 2}
+              // The library applies initialSpacing twice, and each bar is centred in its column.
+              initialSpacing={spacing / 4}
               endSpacing={0}
               hideYAxisText
               yAxisLabelWidth={0}
