@@ -1,0 +1,69 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { DevStack } from './stack.js';
+
+const SERVER_DIRECTORY = join(import.meta.dirname, '..');
+const LISTENING_PATTERN = /"Server listening at (http:[^"]+)"/;
+
+export interface ApiProcessOptions {
+  /** LOG_LEVEL must stay info or debug, because the process's address is read from its log. */
+  variables?: Record<string, string>;
+  /** Pass ['dist/server.js'] to run the production build instead of the source. */
+  nodeArguments?: string[];
+  onLogLine?: (line: string) => void;
+}
+
+export interface ApiProcess {
+  url: string;
+  /** Sends `signal`, by default SIGTERM, and resolves when the process has exited. */
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+/** Runs the production entry on a free loopback port, against the stack's database and simulator. */
+export async function startApiProcess(
+  { config, simulatorUrl }: Pick<DevStack, 'config' | 'simulatorUrl'>,
+  { variables, nodeArguments = ['--import', 'tsx', 'src/server.ts'], onLogLine }: ApiProcessOptions = {},
+): Promise<ApiProcess> {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: SERVER_DIRECTORY,
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: {
+      ...process.env,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: 'info',
+      DATABASE_URL: config.DATABASE_URL,
+      HMAC_SECRET: config.HMAC_SECRET,
+      GATEWAY_URL: simulatorUrl,
+      GATEWAY_API_KEY: 'development',
+      // The simulator does not speak SMTP, so an email fails instead of reaching a mail server.
+      SMTP_URL: simulatorUrl.replace('http:', 'smtp:'),
+      MAIL_FROM: 'liwan@example.com',
+      ...variables,
+    },
+  });
+  const exit = once(child, 'close');
+  const logLines = createInterface({ input: child.stdout });
+  if (onLogLine) {
+    logLines.on('line', onLogLine);
+  }
+
+  const url = await new Promise<string>((resolve, reject) => {
+    logLines.on('line', function readAddress(line) {
+      const address = LISTENING_PATTERN.exec(line)?.[1];
+      if (address) {
+        logLines.off('line', readAddress);
+        resolve(address);
+      }
+    });
+    exit.then(([exitCode]) => reject(new Error(`The API exited with code ${exitCode}`)), reject);
+  });
+
+  async function stop(signal?: NodeJS.Signals): Promise<void> {
+    child.kill(signal);
+    await exit;
+  }
+  return { url, stop };
+}
