@@ -1,11 +1,13 @@
 import { useLanguageSync } from '@/hooks/account/use-language-sync';
 import { useOutageExpiry } from '@/hooks/catalog/use-outages';
+import { useParkingReminders } from '@/hooks/parking/use-parking-reminders';
 import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
 
 /** Runs the work that belongs to no screen, apart from the navigator so that it never re-renders it. */
 export function AppEffects(): null {
   useLanguageSync();
   useOutageExpiry();
+  useParkingReminders();
   useReminderSync();
   return null;
 }

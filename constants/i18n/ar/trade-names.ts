@@ -1,0 +1,32 @@
+import type { ArabicDictionary } from '../arabic-dictionary';
+import type { tradeNames as english } from '../en/trade-names';
+
+export const tradeNames: ArabicDictionary<typeof english> = {
+  title: 'الأسماء التجارية',
+  reserve: 'حجز اسم تجاري',
+  emptyTitle: 'لا توجد أسماء محجوزة بعد',
+  introduction: 'التحقق من الاسم مجاني، ولا تدفع إلا عند حجز اسم متاح.',
+  activity: 'النشاط',
+  activityRequired: 'ابحث عن نشاطك واختره من القائمة',
+  changeActivity: 'تغيير',
+  name: 'الاسم التجاري',
+  nameAr: 'الاسم بالعربية',
+  nameArRequired: 'أدخل الاسم بالعربية',
+  nameEn: 'الاسم بالإنجليزية',
+  nameEnRequired: 'أدخل الاسم بالإنجليزية',
+  check: 'التحقق من الاسم',
+  available: 'هذا الاسم متاح',
+  fee: 'رسوم الحجز',
+  holdPeriod: 'مدة الحجز',
+  days_zero: '{{count}} يوم',
+  days_one: 'يوم واحد',
+  days_two: 'يومان',
+  days_few: '{{count}} أيام',
+  days_many: '{{count}} يومًا',
+  days_other: '{{count}} يوم',
+  checkout: 'احجز · {{amountFils, amount}}',
+  number: 'رقم الحجز',
+  heldUntil: 'محجوز حتى',
+  reason: 'السبب',
+  status: { pending: 'قيد المراجعة', reserved: 'محجوز', rejected: 'مرفوض', expired: 'انتهى الحجز' },
+};

@@ -1,0 +1,61 @@
+import type { ArabicDictionary } from '../arabic-dictionary';
+import type { vehicles as english } from '../en/vehicles';
+
+export const vehicles: ArabicDictionary<typeof english> = {
+  title: 'مركباتي',
+  detailsTitle: 'المركبة',
+  emptyTitle: 'لا توجد مركبات بعد',
+  emptyMessage: 'أضف مركبتك لتجدّد ترخيصها وتصلك إشعارات مخالفاتها.',
+  add: 'إضافة مركبة',
+  addIntroduction: 'تجد هذه البيانات في بطاقة ملكية المركبة.',
+  submit: 'التحقق والإضافة',
+  added: 'تمت إضافة المركبة',
+  emirate: 'الإمارة',
+  emirates: {
+    dubai: 'دبي',
+    abu_dhabi: 'أبوظبي',
+    sharjah: 'الشارقة',
+    ajman: 'عجمان',
+    umm_al_quwain: 'أم القيوين',
+    ras_al_khaimah: 'رأس الخيمة',
+    fujairah: 'الفجيرة',
+  },
+  plate: 'اللوحة',
+  plateHint: 'الرمز ثم الرقم',
+  plateRequired: 'أدخل رمز اللوحة ورقمها',
+  plateNumber: '{{plate, ltr}}',
+  fullPlate: '{{emirate}} {{plate, ltr}}',
+  trafficFile: 'رقم الملف المروري',
+  trafficFileHint: 'يظهر في البطاقة باسم «الرمز المروري»',
+  trafficFileRequired: 'أدخل رقم الملف المروري',
+  status: { valid: 'ساري المفعول', expiring: 'ينتهي قريبًا', expired: 'منتهٍ' },
+  expiresOn: 'ينتهي في {{expiry, date}}',
+  expiredOn: 'انتهى في {{expiry, date}}',
+  expiry: 'تاريخ انتهاء الترخيص',
+  fee: 'رسوم التجديد',
+  newExpiry: 'تاريخ الانتهاء بعد التجديد',
+  renew: 'تجديد الترخيص',
+  blockersTitle: 'قبل التجديد',
+  blockers: {
+    too_early: {
+      title: 'لم يحن موعد التجديد بعد',
+      message: 'يُتاح التجديد اعتبارًا من {{earliestDate, date}}.',
+    },
+    open_fines: {
+      title: 'ادفع المخالفات المستحقة',
+      message: 'على هذه المركبة مخالفات مرورية غير مدفوعة.',
+    },
+    test_required: { title: 'ابحث عن مركز فحص', message: 'يجب أن تجتاز المركبة الفحص الفني.' },
+    insurance_required: {
+      title: 'أمّن على المركبة',
+      message: 'لا توجد وثيقة تأمين سارية. اطلب من شركة التأمين تسجيلها.',
+    },
+  },
+  servicesTitle: 'خدمات هذه المركبة',
+  remove: 'إزالة المركبة',
+  removeTitle: 'إزالة هذه المركبة؟',
+  removeMessage:
+    'لن تصلك إشعارات المخالفات والتجديد للمركبة {{plate, ltr}}. لن يتأثر ترخيصها، وتبقى مخالفاتها مستحقة.',
+  confirmRemove: 'إزالة من ليوان',
+  removed: 'تمت إزالة المركبة',
+};

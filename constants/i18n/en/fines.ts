@@ -1,0 +1,25 @@
+export const fines = {
+  title: 'Traffic fines',
+  introductionTitle: 'Check for fines',
+  introduction: 'Look up any vehicle or driving licence, then choose the fines to pay.',
+  searchBy: 'Search by',
+  modes: { plate: 'By plate', licence: 'By driving licence' },
+  licenceNumber: 'Driving licence number',
+  licenceHint: 'The number on the front of the licence',
+  search: 'Find fines',
+  notFound: {
+    plate: { title: 'No vehicle has this plate', message: 'Check the emirate, code and number.' },
+    licence: {
+      title: 'No licence has this number',
+      message: 'Check the number on the driving licence.',
+    },
+  },
+  noFinesTitle: 'No unpaid fines',
+  noFinesMessage: 'There is nothing to pay.',
+  sections: { open: 'Fines to pay', paid: 'Recently paid' },
+  status: { open: 'Unpaid', overdue: 'Overdue', paid: 'Paid' },
+  number: 'Fine number',
+  select: 'Select fines to pay',
+  pay_one: 'Pay {{count}} fine · {{totalFils, amount}}',
+  pay_other: 'Pay {{count}} fines · {{totalFils, amount}}',
+} as const;

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { backend, launchApp } from '../support/app';
+import { fillField, payByCard, pressButton, signInOnScreen } from '../support/user-actions';
+
+async function checkName(nameAr: string, nameEn: string) {
+  await fillField('Name in Arabic', nameAr);
+  await fillField('Name in English', nameEn);
+  await pressButton('Check name');
+}
+
+async function openBakeryForm() {
+  await launchApp({ route: '/trade-names/new?activityCode=107101', user: await backend.signIn() });
+}
+
+it('takes an activity that a guest found in Arabic through sign-in to the form', async () => {
+  await launchApp({ route: '/categories/business' });
+  await pressButton(/^Trade activities/);
+  await fillField('Activity name or code', 'مصبغه');
+  await pressButton(/^Laundry/);
+  await pressButton('Reserve a trade name');
+
+  await signInOnScreen('founder@example.com');
+
+  expect(await screen.findByRole('button', { name: 'Change' })).toBeVisible();
+  expect(screen.getByText('Professional · 960101')).toBeVisible();
+});
+
+it("reserves a name and lists it under the receipt's number", async () => {
+  await launchApp({ route: '/categories/business', user: await backend.signIn() });
+  await pressButton(/^Trade name reservation/);
+  await pressButton('Reserve a trade name');
+  await fillField('Activity name or code', 'bakery');
+  await pressButton(/^Bakery/);
+  await checkName('مخبز الفجر', 'Dawn Bakery');
+
+  await pressButton('Reserve · AED 620.00');
+  await payByCard();
+  const reservationNumber = (await screen.findByText(/^TN-\d+$/)).props.children;
+  await pressButton('Done');
+
+  expect(await screen.findByText('Reserved')).toBeVisible();
+  expect(screen.getByText(reservationNumber)).toBeVisible();
+});
+
+it('gives the reason for a rejected name and offers no payment', async () => {
+  await openBakeryForm();
+
+  await checkName('مخبز النور', 'Dubai Bakery');
+
+  expect(await screen.findByText(/^These words are restricted/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Reserve ·/ })).toBeNull();
+});
+
+it('requires another check after an accepted name is edited', async () => {
+  await openBakeryForm();
+  await checkName('مخبز النور', 'Noor Bakery');
+  await screen.findByText('This name is available');
+
+  await fillField('Name in English', 'Noor Bread');
+
+  expect(screen.queryByText('This name is available')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Check name' })).toBeEnabled();
+});
