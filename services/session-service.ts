@@ -1,3 +1,4 @@
+import { deletePersonalFiles } from '@/storage/personal-files';
 import type { TokenStorage } from '@/storage/token-storage';
 import { clearPersonalStores, loadPersistedStores } from '@/stores/persisted-store';
 import { personalDataOwnerStore, sessionStore, type Session } from '@/stores/session-store';
@@ -11,6 +12,11 @@ export interface SessionService {
   expireSession(): Promise<void>;
   /** Removes everything personal from the phone. */
   endSession(): Promise<void>;
+}
+
+async function clearPersonalData(): Promise<void> {
+  deletePersonalFiles();
+  await clearPersonalStores();
 }
 
 export function createSessionService(
@@ -29,7 +35,7 @@ export function createSessionService(
       const { userId: ownerId } = personalDataOwnerStore.getState();
       // Without an owner, the app was reinstalled (iOS keeps the keychain) or killed mid sign-out.
       if (storedSession && ownerId === null) {
-        await Promise.all([tokenStorage.deleteValue(), clearPersonalStores()]);
+        await Promise.all([tokenStorage.deleteValue(), clearPersonalData()]);
       }
       const session = storedSession?.userId === ownerId ? storedSession : null;
       sessionStore.setState({ session });
@@ -38,7 +44,7 @@ export function createSessionService(
 
     async startSession(session) {
       if (personalDataOwnerStore.getState().userId !== session.userId) {
-        await clearPersonalStores();
+        await clearPersonalData();
         await personalDataOwnerStore.setState({ userId: session.userId });
       }
       await tokenStorage.writeValue(JSON.stringify(session));
@@ -49,7 +55,7 @@ export function createSessionService(
     expireSession,
 
     async endSession() {
-      await Promise.all([expireSession(), clearPersonalStores()]);
+      await Promise.all([expireSession(), clearPersonalData()]);
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { UserView } from '@/components/account/UserView';
 import { AboutSection } from '@/components/profile/AboutSection';
-import { DisplaySection } from '@/components/profile/DisplaySection';
+import { SettingsSection } from '@/components/profile/SettingsSection';
 import { GuestCard } from '@/components/profile/GuestCard';
 import { PersonalDetailsSection } from '@/components/profile/PersonalDetailsSection';
 import { SecuritySection } from '@/components/profile/SecuritySection';
@@ -23,7 +23,7 @@ export default function ProfileScreen(): ReactElement {
       // The key resets the scroll position after sign-out.
       <Screen key="guest" title={t('common.tabs.profile')}>
         <GuestCard />
-        <DisplaySection />
+        <SettingsSection />
         <AboutSection />
       </Screen>
     );
@@ -39,7 +39,7 @@ export default function ProfileScreen(): ReactElement {
         )}
       </UserView>
       <ServicesSection />
-      <DisplaySection />
+      <SettingsSection />
       <SecuritySection />
       <AboutSection />
       <SignOutButton />

@@ -7,7 +7,7 @@ import { useLocale } from '@/hooks/use-locale';
 
 interface ArticleScreenProps {
   /** The dictionary whose sections the screen shows, in their order. */
-  article: 'help' | 'accessibility';
+  article: 'help' | 'privacy' | 'accessibility';
 }
 
 export function ArticleScreen({ article }: ArticleScreenProps): ReactElement {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLocale } from '@/hooks/use-locale';
 import type { Schema } from '@/types/api';
@@ -28,6 +29,11 @@ export function PersonalDetailsSection({ user }: { user: Schema<'User'> }): Reac
         subtitle={user.mobile ? isolateLeftToRight(user.mobile) : t('profile.notAdded')}
         onPress={() => router.navigate('/account/mobile')}
       />
+{user.isIdentityVerified ? (
+<ListRow icon="badge" title={t('profile.nationalId')} trailing={<Badge tone="success" label={t('profile.verified')} />} />
+) : (
+<ListRow icon="badge" title={t('profile.nationalId')} subtitle={t('identity.verify')} onPress={() => router.navigate('/verify-identity')} />
+)}
     </ProfileSection>
   );
 }

@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
+import { shareAsync } from 'expo-sharing';
 import { Appearance, Linking } from 'react-native';
 import { PALETTES } from '@/constants/theme';
-import { backend, launchApp, restartApp } from '../support/app';
+import { backend, launchApp, readDeviceStorage, restartApp, waitUntilCached } from '../support/app';
 import { emitAppStates } from '../support/app-state';
+import { mockFiles } from '../support/native-mocks/file-system';
 import { mockScreenLock } from '../support/native-mocks/local-authentication';
 import { interceptRequests, setOnline } from '../support/network';
-import { fillField, pressButton, pressControl, signInOnScreen } from '../support/user-actions';
+import { fillField, pressButton, pressControl, signInOnScreen, signOutOnScreen } from '../support/user-actions';
 
 function getUser(user) {
   return backend.callApi(user, 'GET', '/me');
@@ -122,6 +124,53 @@ it('signs out one other device', async () => {
 
   await waitFor(() => expect(screen.getAllByText('Unknown device')).toHaveLength(1));
   await expect(getUser(otherDevice)).rejects.toThrow('status 401');
+});
+
+describe('data export', () => {
+  async function exportData(user) {
+    await launchApp({ user, route: '/profile' });
+    await pressButton('Export my data');
+    await pressButton('Export and share');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    return jest.mocked(shareAsync).mock.calls[0][0];
+  }
+
+  it("shares a JSON file with the user's records", async () => {
+    const user = await backend.signIn();
+    const { accountNumber } = await backend.linkNewAccount(user, 'municipality');
+
+    const uri = await exportData(user);
+
+    expect(JSON.parse(mockFiles.get(uri)).records).toMatchObject({
+      users: [{ email: user.identifier, createdAt: expect.stringMatching(/Z$/) }],
+      linkedAccounts: [{ accountNumber }],
+    });
+  });
+
+  it('removes the file at sign-out', async () => {
+    const uri = await exportData(await backend.signIn());
+
+    await pressButton('Back');
+    await signOutOnScreen();
+
+    expect(mockFiles.has(uri)).toBe(false);
+  });
+});
+
+it('deletes the account from the server and the phone after a confirmation', async () => {
+  const user = await backend.signIn();
+  await launchApp({ user, route: '/profile' });
+  await waitUntilCached(user.identifier);
+
+  await pressButton('Delete account');
+  await screen.findByText('What is kept');
+  await pressButton('Delete account');
+  await pressButton('Yes, delete my account');
+
+  await screen.findByText('Your account was deleted');
+  expect(screen.getByText('You are browsing as a guest')).toBeVisible();
+  expect(await readDeviceStorage()).not.toContain(user.userId);
+  expect((await backend.signIn(user.identifier)).userId).not.toBe(user.userId);
 });
 
 describe('app lock', () => {

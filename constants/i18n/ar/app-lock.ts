@@ -3,7 +3,7 @@ import type { appLock as english } from '../en/app-lock';
 
 export const appLock: ArabicDictionary<typeof english> = {
   title: 'قفل التطبيق',
-  description: 'طلب الوجه أو البصمة أو رمز قفل الهاتف',
+  description: 'بالوجه أو البصمة أو رمز قفل الهاتف',
   prompt: 'أكّد هويتك',
   notEnrolled: 'يتطلب قفل التطبيق قفلًا للشاشة. فعّله أولًا من إعدادات هاتفك.',
   turnedOff: 'أُوقف قفل التطبيق لأن قفل الشاشة لم يعد مفعّلًا في هذا الهاتف.',

@@ -7,10 +7,12 @@ export const profile: ArabicDictionary<typeof english> = {
   unnamedTitle: 'حسابك',
   memberSince: 'مع ليوان منذ {{month}}',
   notAdded: 'لم يُضف بعد',
+  nationalId: 'بطاقة الهوية',
+  verified: 'موثّقة',
   sections: {
     personalDetails: 'البيانات الشخصية',
     services: 'خدماتي',
-    display: 'اللغة والعرض',
+    settings: 'الإعدادات',
     security: 'الأمان والخصوصية',
     about: 'عن ليوان',
   },

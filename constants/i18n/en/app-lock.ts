@@ -1,6 +1,6 @@
 export const appLock = {
   title: 'App lock',
-  description: 'Ask for your face, fingerprint or passcode',
+  description: 'Face, fingerprint or passcode',
   prompt: "Confirm that it's you",
   notEnrolled: "App lock needs a screen lock. Set one up in your phone's Settings first.",
   turnedOff: 'App lock is off because this phone no longer has a screen lock.',

@@ -4,10 +4,12 @@ export const profile = {
   unnamedTitle: 'Your account',
   memberSince: 'With Liwan since {{month}}',
   notAdded: 'Not added yet',
+  nationalId: 'National ID',
+  verified: 'Verified',
   sections: {
     personalDetails: 'Personal details',
     services: 'My services',
-    display: 'Language and display',
+    settings: 'Settings',
     security: 'Security and privacy',
     about: 'About Liwan',
   },

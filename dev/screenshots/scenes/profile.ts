@@ -15,7 +15,7 @@ const scenes: Scene[] = [
     route: '/profile',
     user: RESIDENT,
     interact: ({ page, t }) =>
-      page.getByText(t('profile.sections.display')).evaluate((title) => title.scrollIntoView()),
+      page.getByText(t('profile.sections.settings')).evaluate((title) => title.scrollIntoView()),
   },
   { name: 'guest', route: '/profile' },
   { name: 'name', route: '/account/name', user: RESIDENT },
@@ -35,6 +35,9 @@ const scenes: Scene[] = [
     },
   },
   { name: 'devices', route: '/account/devices', user: signInOnThreeDevices },
+  { name: 'export', route: '/account/export', user: RESIDENT },
+  { name: 'delete', route: '/account/delete', user: RESIDENT },
+  { name: 'privacy', route: '/about/privacy' },
   { name: 'help', route: '/about/help' },
   {
     name: 'update',

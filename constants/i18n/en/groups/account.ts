@@ -1,6 +1,10 @@
 export { accessibility } from '../accessibility';
 export { account } from '../account';
+export { accountDeletion } from '../account-deletion';
 export { appLock } from '../app-lock';
 export { appUpdate } from '../app-update';
+export { dataExport } from '../data-export';
 export { help } from '../help';
+export { personalData } from '../personal-data';
+export { privacy } from '../privacy';
 export { profile } from '../profile';

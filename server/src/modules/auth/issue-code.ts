@@ -3,20 +3,20 @@ import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors/api-error.js';
 import type { Language } from '../../schemas/common.js';
-import { computeHmac } from '../../utils/hmac.js';
 import { addMilliseconds, getSecondsUntil, HOUR_MS } from '../../utils/time.js';
 import { enforceRateLimit } from '../rate-limits/service.js';
 import {
   assertNotLocked,
   CODE_LIFETIME_MS,
   hashCode,
+  hashCodeKey,
+  IDENTIFIER_RATE_LIMIT,
   RESEND_DELAY_MS,
   type CodeScope,
 } from './code-policy.js';
 import type { IssuedCode } from './schemas.js';
 
 const CODE_LENGTH = 6;
-const CODES_PER_IDENTIFIER_PER_HOUR = 10;
 
 interface CodeTarget {
   scope: CodeScope;
@@ -40,7 +40,7 @@ async function storeCode(
 ): Promise<StoredCode> {
   const { database: transaction, config, clock } = dependencies;
   const now = clock.now();
-  const keyHash = computeHmac(config.HMAC_SECRET, 'code_key', scope.purpose, identifier);
+  const keyHash = hashCodeKey(config.HMAC_SECRET, scope.purpose, identifier);
 
   // The upsert locks the row, so parallel requests for one identifier run in sequence.
   await transaction
@@ -65,12 +65,7 @@ async function storeCode(
     return { requestId: previous.requestId, sentAt: previous.sentAt, isNew: false };
   }
 
-  await enforceRateLimit(dependencies, {
-    name: 'code_per_identifier',
-    subject: identifier,
-    maxCount: CODES_PER_IDENTIFIER_PER_HOUR,
-    windowMs: HOUR_MS,
-  });
+  await enforceRateLimit(dependencies, { ...IDENTIFIER_RATE_LIMIT, subject: identifier });
   const requestId = randomUUID();
   const codeHash = hashCode(config.HMAC_SECRET, requestId, code);
   await transaction

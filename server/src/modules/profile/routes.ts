@@ -1,7 +1,10 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { getSession } from '../../plugins/authentication.js';
+import { NoContent } from '../../schemas/common.js';
+import { deleteAccount } from './delete-account.js';
+import { exportPersonalData } from './export-personal-data.js';
 import { getUser, updateUser } from './repository.js';
-import { User, UserUpdate } from './schemas.js';
+import { DataExport, User, UserUpdate } from './schemas.js';
 
 const profileRoutes: FastifyPluginAsyncTypebox = async (app) => {
   const { database } = app.dependencies;
@@ -35,6 +38,36 @@ const profileRoutes: FastifyPluginAsyncTypebox = async (app) => {
       await updateUser(database, userId, request.body);
       return getUser(database, userId);
     },
+  );
+
+  app.delete(
+    '/me',
+    {
+      schema: {
+        operationId: 'deleteUser',
+        tags: ['profile'],
+        summary: 'Delete the account and its personal data, keeping anonymous receipts',
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await deleteAccount(app.dependencies, getSession(request).userId);
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.get(
+    '/me/export',
+    {
+      config: { rateLimit: 'lookup' },
+      schema: {
+        operationId: 'exportPersonalData',
+        tags: ['profile'],
+        summary: 'Get every record that is stored about the signed-in user',
+        response: { 200: DataExport },
+      },
+    },
+    (request) => exportPersonalData(app.dependencies, getSession(request).userId),
   );
 };
 

@@ -25,3 +25,16 @@ export const UserUpdate = Type.Object(
   { title: 'UserUpdate' },
 );
 export type UserUpdate = Static<typeof UserUpdate>;
+
+export const DataExport = Type.Object(
+  {
+    exportedAt: Instant,
+    records: Type.Unsafe<Record<string, object[]>>({
+      type: 'object',
+      description: "The user's rows, by table.",
+      additionalProperties: Type.Array(Type.Object({}, { additionalProperties: true })),
+    }),
+  },
+  { title: 'DataExport' },
+);
+export type DataExport = Static<typeof DataExport>;

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { LanguageSelector } from '@/components/auth/LanguageSelector';
+import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
 import { TEXT_SCALES, type TextSize } from '@/constants/theme';
@@ -22,11 +24,11 @@ function SettingRow({ label, children }: PropsWithChildren<{ label: string }>): 
   );
 }
 
-export function DisplaySection(): ReactElement {
+export function SettingsSection(): ReactElement {
   const { t } = useLocale();
   const preferences = useStore(preferencesStore);
   return (
-    <ProfileSection title={t('profile.sections.display')}>
+    <ProfileSection title={t('profile.sections.settings')}>
       <SettingRow label={t('auth.language')}>
         <LanguageSelector />
       </SettingRow>
@@ -50,6 +52,7 @@ export function DisplaySection(): ReactElement {
           onChange={(textSize) => preferencesStore.setState({ textSize })}
         />
       </SettingRow>
+<ListRow icon="notifications" title={t('notifications.settings.title')} onPress={() => router.navigate('/settings/notifications')} />
     </ProfileSection>
   );
 }
