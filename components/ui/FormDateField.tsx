@@ -11,6 +11,7 @@ import { SelectField } from './SelectField';
 import { Typography } from './Typography';
 
 const DATE_PARTS = ['day', 'month', 'year'] as const;
+const PART_CLASS_NAMES = { day: 'flex-6', month: 'flex-8', year: 'flex-7' };
 
 interface FormDateFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -62,7 +63,7 @@ export function FormDateField<Values extends FieldValues>({
     day: listPaddedNumbers(1, 31).map((value) => ({ value, label: String(Number(value)) })),
     month: listPaddedNumbers(1, 12).map((value) => ({
       value,
-      label: formatDate(`2000-${value}`, 'LLLL'),
+      label: formatDate(`2000-${value}`, 'LLL'),
     })),
     year: years.map((value) => ({ value, label: value })),
   };
@@ -79,7 +80,7 @@ export function FormDateField<Values extends FieldValues>({
       </Typography>
       <View style={tw('gap-2', !isNarrow && 'flex-row')}>
         {DATE_PARTS.map((part) => (
-          <View key={part} style={tw(!isNarrow && (part === 'month' ? 'flex-3' : 'flex-2'))}>
+          <View key={part} style={tw(!isNarrow && PART_CLASS_NAMES[part])}>
             <SelectField
               isLabelHidden
               label={t(`dates.${part}`)}

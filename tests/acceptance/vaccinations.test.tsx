@@ -14,7 +14,7 @@ const MMR_DUE_DATE = addMonthsToDate(BIRTH_DATE, 12);
 
 async function selectDate(date: string) {
   await selectOption('Day', formatDate(date, 'd'));
-  await selectOption('Month', formatDate(date, 'MMMM'));
+  await selectOption('Month', formatDate(date, 'MMM'));
   await selectOption('Year', formatDate(date, 'yyyy'));
 }
 
@@ -24,10 +24,9 @@ async function submitChild(birthDate: string) {
   await pressButton('Create plan');
 }
 
-async function launchPlan() {
+async function launchPlan(birthDate = BIRTH_DATE) {
   const user = await backend.signIn();
-  const request = { name: 'Omar', birthDate: BIRTH_DATE };
-  const child = await backend.callApi(user, 'POST', '/children', request);
+  const child = await backend.callApi(user, 'POST', '/children', { name: 'Omar', birthDate });
   const route = `/vaccinations/${child.id}`;
   await launchApp({ route, user });
   return route;
@@ -68,10 +67,22 @@ it('adds a child once when the form is sent again after a lost response', async 
 it('asks for the parts of a birth date that are missing', async () => {
   await launchApp({ route: '/vaccinations/new', user: await backend.signIn() });
 
-  await selectOption('Month', 'February');
+  await selectOption('Month', 'Feb');
   await pressButton('Create plan');
 
   expect(await screen.findByText('Choose the day, month and year')).toBeVisible();
+});
+
+it('refuses a date given that precedes the birth date, with the reason', async () => {
+  const birthYear = Number(formatDate(BIRTH_DATE, 'yyyy')) - 1;
+  await launchPlan(`${birthYear}-06-15`);
+
+  await pressButton('BCG');
+  await selectDate(`${birthYear}-06-14`);
+  await pressButton('Mark as given');
+
+  const expected = `Choose the birth date, 15 Jun ${birthYear}, or a later date`;
+  expect(await screen.findByText(expected)).toBeVisible();
 });
 
 it('undoes a dose that was marked as given', async () => {

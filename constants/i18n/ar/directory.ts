@@ -1,0 +1,37 @@
+import type { ArabicDictionary } from '../arabic-dictionary';
+import type { directory as english } from '../en/directory';
+
+export const directory: ArabicDictionary<typeof english> = {
+  filters: 'تصفية',
+  any: 'الكل',
+  clearFilters: 'مسح التصفية',
+  removeFilter: 'إزالة التصفية: {{label}}',
+  showResults_zero: 'لا توجد نتائج',
+  showResults_one: 'عرض نتيجة واحدة',
+  showResults_two: 'عرض نتيجتين',
+  showResults_few: 'عرض {{count, number}} نتائج',
+  showResults_many: 'عرض {{count, number}} نتيجة',
+  showResults_other: 'عرض {{count, number}} نتيجة',
+  results: 'النتائج',
+  resultCount_zero: 'لا نتائج',
+  resultCount_one: 'نتيجة واحدة',
+  resultCount_two: 'نتيجتان',
+  resultCount_few: '{{count, number}} نتائج',
+  resultCount_many: '{{count, number}} نتيجة',
+  resultCount_other: '{{count, number}} نتيجة',
+  sortBy: 'الترتيب',
+  sorts: {
+    name: 'حسب الاسم',
+    most_experience: 'الأكثر خبرة',
+    most_specialties: 'الأكثر تخصصات',
+    best_rating: 'الأعلى تقييمًا',
+    lowest_fee: 'الأقل رسومًا',
+    highest_fee: 'الأعلى رسومًا',
+  },
+  emptyTitle: 'لا توجد نتائج مطابقة',
+  emptyMessage: 'تحقق من الإملاء، أو أزل أحد خيارات التصفية.',
+  showAll: 'عرض الكل',
+  location: 'الموقع والتواصل',
+  area: 'المنطقة',
+  phone: 'الهاتف',
+};

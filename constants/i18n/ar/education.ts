@@ -1,0 +1,46 @@
+import type { ArabicDictionary } from '../arabic-dictionary';
+import type { education as english } from '../en/education';
+
+export const education: ArabicDictionary<typeof english> = {
+  titles: { school: 'المدارس', university: 'الجامعات' },
+  types: { school: 'مدرسة', university: 'جامعة' },
+  details: 'التفاصيل',
+  search: 'الاسم أو المنطقة',
+  rating: 'التقييم',
+  inspectionRating: 'تقييم هيئة التعليم',
+  ratings: {
+    outstanding: 'متميز',
+    very_good: 'جيد جدًا',
+    good: 'جيد',
+    acceptable: 'مقبول',
+    weak: 'ضعيف',
+    not_rated: 'دون تقييم',
+  },
+  curriculum: 'المنهاج',
+  curricula: {
+    uk: 'بريطاني',
+    us: 'أمريكي',
+    indian: 'هندي',
+    ib: 'البكالوريا الدولية',
+    ministry: 'وزارة التربية والتعليم',
+    french: 'فرنسي',
+    other: 'منهاج آخر',
+  },
+  level: 'المرحلة',
+  levels: {
+    kindergarten: 'رياض الأطفال',
+    primary: 'الابتدائية',
+    secondary: 'الثانوية',
+    diploma: 'الدبلوم',
+    bachelor: 'البكالوريوس',
+    master: 'الماجستير',
+    doctorate: 'الدكتوراه',
+  },
+  minFee: 'الحد الأدنى للرسوم السنوية',
+  maxFee: 'الحد الأقصى للرسوم السنوية',
+  feeFrom: 'من {{feeFils, amount}}',
+  feeUpTo: 'حتى {{feeFils, amount}}',
+  annualFeeFrom: 'من {{feeFils, amount}} سنويًا',
+  annualFees: 'الرسوم السنوية',
+  students: 'عدد الطلبة',
+};

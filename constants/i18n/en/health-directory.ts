@@ -1,0 +1,17 @@
+export const healthDirectory = {
+  doctors: 'Doctors',
+  doctor: 'Doctor',
+  facilities: 'Clinics and hospitals',
+  facility: 'Health facility',
+  search: 'Name, specialty or area',
+  specialty: 'Specialty',
+  specialties: 'Specialties',
+  facilityType: 'Facility type',
+  facilityTypes: { hospital: 'Hospital', medical_centre: 'Medical centre', clinic: 'Clinic' },
+  open24h: '24 hours',
+  experience: 'Experience',
+  practisingFor: '{{duration}} in practice',
+  years_one: '{{count}} year',
+  years_other: '{{count}} years',
+  languages: 'Speaks',
+} as const;
