@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 import { parseCalendarDate } from '@/utils/city-date';
 import { getDateError } from '@/utils/date-validation';
+import { FieldGroup } from './FieldFrame';
 import { SelectField } from './SelectField';
-import { Typography } from './Typography';
 
 const DATE_PARTS = ['day', 'month', 'year'] as const;
 const PART_CLASS_NAMES = { day: 'flex-6', month: 'flex-8', year: 'flex-7' };
@@ -50,9 +49,6 @@ export function FormDateField<Values extends FieldValues>({
   }
 
   const { field, fieldState } = useController({ control, name, rules: { validate: validateDate } });
-  const error = fieldState.error?.message;
-  useAnnouncement(error);
-
   const [year = '', month = '', day = ''] = String(field.value).split('-');
   const parts = { year, month, day };
   const years = listPaddedNumbers(
@@ -74,10 +70,7 @@ export function FormDateField<Values extends FieldValues>({
   }
 
   return (
-    <View style={tw('gap-1')}>
-      <Typography variant="caption" weight="semibold">
-        {label}
-      </Typography>
+    <FieldGroup label={label} error={fieldState.error?.message}>
       <View style={tw('gap-2', !isNarrow && 'flex-row')}>
         {DATE_PARTS.map((part) => (
           <View key={part} style={tw(!isNarrow && PART_CLASS_NAMES[part])}>
@@ -91,11 +84,6 @@ export function FormDateField<Values extends FieldValues>({
           </View>
         ))}
       </View>
-      {error ? (
-        <Typography variant="caption" color="danger">
-          {error}
-        </Typography>
-      ) : null}
-    </View>
+      </FieldGroup>
   );
 }

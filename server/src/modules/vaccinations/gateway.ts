@@ -1,13 +1,11 @@
 import { Type, type Static } from 'typebox';
 import { defineGatewayOperation } from '../../gateway/operation.js';
-
-const VaccineName = Type.String({ minLength: 1, maxLength: 100 });
-const DiseaseNames = Type.String({ maxLength: 300 });
+import { StoredText } from '../../schemas/stored-text.js';
 
 const ScheduledDose = Type.Object(
   {
-    vaccine: Type.Object({ ar: VaccineName, en: VaccineName }),
-    protectsAgainst: Type.Object({ ar: DiseaseNames, en: DiseaseNames }),
+    vaccine: StoredText,
+    protectsAgainst: StoredText,
     ageMonths: Type.Integer({ minimum: 0, maximum: 240 }),
   },
   { title: 'ScheduledDose' },
