@@ -1,0 +1,29 @@
+import type { Language } from '../../schemas/common.js';
+import type { Place } from './schemas.js';
+
+const COLLATORS = { ar: new Intl.Collator('ar'), en: new Intl.Collator('en') };
+
+/** The id orders places of one name. A tab collates before any character of a name. */
+function getSortKey(place: Place, language: Language): string {
+  return `${place.name[language]}\t${place.id}`;
+}
+
+export function sortByName(places: Place[], language: Language): Place[] {
+  return places
+    .map((place) => ({ place, sortKey: getSortKey(place, language) }))
+    .sort((first, second) => COLLATORS[language].compare(first.sortKey, second.sortKey))
+    .map(({ place }) => place);
+}
+
+/** The cursor holds the sort key, so it stays valid when a sync removes `lastPlace`. */
+export function createCursor(lastPlace: Place, language: Language): string {
+  return Buffer.from(getSortKey(lastPlace, language)).toString('base64url');
+}
+
+export function listPlacesAfterCursor(sortedPlaces: Place[], cursor: string, language: Language): Place[] {
+  const cursorKey = Buffer.from(cursor, 'base64url').toString();
+  const startIndex = sortedPlaces.findIndex(
+    (place) => COLLATORS[language].compare(getSortKey(place, language), cursorKey) > 0,
+  );
+  return startIndex === -1 ? [] : sortedPlaces.slice(startIndex);
+}
