@@ -1,13 +1,30 @@
 import { isRunningInExpoGo } from 'expo';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, PROVIDER_DEFAULT, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, {
+  PROVIDER_DEFAULT,
+  PROVIDER_GOOGLE,
+  type MapStyleElement,
+} from 'react-native-maps';
+import type { Palette } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import type { MapProps } from '@/types/map';
-import { PinMarker } from './PinMarker';
+import { NativeMarker } from './NativeMarker';
 
 // Expo Go on iOS does not include Google's SDK.
 const MAP_PROVIDER = isRunningInExpoGo() ? PROVIDER_DEFAULT : PROVIDER_GOOGLE;
+
+/** Google's provider ignores `userInterfaceStyle`, so it takes the theme's colours instead. */
+function createMapStyle(colors: Palette): MapStyleElement[] {
+  return [
+    { elementType: 'geometry', stylers: [{ color: colors.surfaceSunken }] },
+    { elementType: 'labels.text.fill', stylers: [{ color: colors.textMuted }] },
+    { elementType: 'labels.text.stroke', stylers: [{ color: colors.surface }] },
+    { featureType: 'road', elementType: 'geometry', stylers: [{ color: colors.surface }] },
+    { featureType: 'water', elementType: 'geometry', stylers: [{ color: colors.infoTint }] },
+    { featureType: 'poi', elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
+  ];
+}
 
 export function NativeMap({
   region,
@@ -16,14 +33,18 @@ export function NativeMap({
   onPinPress,
   onMapPress,
 }: MapProps): ReactElement {
-  const { scheme } = useTheme();
+  const { scheme, colors } = useTheme();
   const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
   const { lat: latitude, lng: longitude } = region.center;
   const { latSpan: latitudeDelta, lngSpan: longitudeDelta } = region;
 
+  // Android discards a camera move that arrives before the map is ready.
   useEffect(() => {
-    mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
-  }, [latitude, longitude, latitudeDelta, longitudeDelta]);
+    if (isReady) {
+      mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
+    }
+  }, [isReady, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <MapView
@@ -32,22 +53,21 @@ export function NativeMap({
       provider={MAP_PROVIDER}
       initialRegion={{ latitude, longitude, latitudeDelta, longitudeDelta }}
       userInterfaceStyle={scheme}
+      customMapStyle={createMapStyle(colors)}
       showsUserLocation={Boolean(userPosition)}
       toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent: { coordinate } }) =>
         onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
       }
     >
       {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          accessibilityLabel={pin.label}
-          coordinate={{ latitude: pin.lat, longitude: pin.lng }}
-          anchor={{ x: 0.5, y: 0.5 }}
+        <NativeMarker
+          key={`${pin.id}:${pin.icon}:${pin.isSelected}`}
+          pin={pin}
           onPress={() => onPinPress?.(pin.id)}
-        >
-          <PinMarker pin={pin} />
-        </Marker>
+        />
       ))}
     </MapView>
   );

@@ -12,7 +12,7 @@ export function PinMarker({ pin }: { pin: MapPin }): ReactElement {
     <View
       style={[
         tw(
-          'items-center justify-center rounded-full border-2',
+          'max-h-full max-w-full items-center justify-center rounded-full border-2',
           pin.isSelected ? 'border-primary bg-onPrimary' : 'border-onPrimary bg-primary',
         ),
         { width: PIN_SIZE, height: PIN_SIZE },

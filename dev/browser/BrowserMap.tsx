@@ -5,7 +5,7 @@ import { PIN_SIZE, PinMarker } from '@/components/map/PinMarker';
 import { useTheme } from '@/hooks/use-theme';
 import type { Coordinates, MapProps } from '@/types/map';
 
-const DECORATIVE_STREETS = 'M5 100 75 0M35 100 100 18M15 25 75 100M48 0 100 68M0 60 28 100';
+const DECORATIVE_STREETS = 'M5 100 75 0M35 100 100 18M0 6 75 100M48 0 100 68M0 60 28 100';
 
 /** Stands in for react-native-maps. Pins are to scale; the streets are decoration. */
 export function BrowserMap({
@@ -43,7 +43,13 @@ export function BrowserMap({
         onResponderRelease={reportMapPress}
       >
         <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-          <Path d={DECORATIVE_STREETS} stroke={colors.surface} strokeWidth={2.5} fill="none" />
+          <Path
+            d={DECORATIVE_STREETS}
+            stroke={colors.surface}
+            strokeWidth={7}
+            vectorEffect="non-scaling-stroke"
+            fill="none"
+          />
         </Svg>
       </View>
       {pins.map((pin) => (
@@ -58,7 +64,13 @@ export function BrowserMap({
         </Pressable>
       ))}
       {userPosition && (
-        <View style={[getMarkerStyle(userPosition), tw('rounded-full bg-info/20 p-2')]}>
+        <View
+          style={[
+            getMarkerStyle(userPosition),
+            tw('rounded-full bg-info/20 p-2'),
+            { pointerEvents: 'none' },
+          ]}
+        >
           <View style={tw('h-4 w-4 rounded-full border-2 border-surface bg-info')} />
         </View>
       )}

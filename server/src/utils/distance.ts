@@ -26,7 +26,10 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, chord / 2));
 }
 
-export function sortByDistance<Item extends Coordinates>(items: Item[], origin: Coordinates): Item[] {
+export function sortByDistance<Item extends Coordinates>(
+  items: Item[],
+  origin: Coordinates,
+): Item[] {
   return items
     .map((item) => ({ item, distanceMeters: getDistanceMeters(origin, item) }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters)

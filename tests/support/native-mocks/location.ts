@@ -14,7 +14,7 @@ jest.mock('expo-location', () => {
     return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
   }
   return {
-    Accuracy: { High: 4 },
+    Accuracy: { Balanced: 3, High: 4 },
     getForegroundPermissionsAsync,
     requestForegroundPermissionsAsync: jest.fn(() => {
       if (mockLocation.permission === 'undetermined') {

@@ -84,7 +84,8 @@ const PROFILES: Record<PlaceType, PlaceProfile> = {
 };
 
 export function createPlaceFixtures(type: PlaceType): Place[] {
-  const { nameTemplates, properNames, isDistrictFacility, open24hFraction, hasPhone } = PROFILES[type];
+  const { nameTemplates, properNames, isDistrictFacility, open24hFraction, hasPhone } =
+    PROFILES[type];
   const areas = isDistrictFacility ? AREAS.filter((_area, index) => index % 3 === 2) : AREAS;
 
   return areas.flatMap((area) =>
@@ -96,7 +97,7 @@ export function createPlaceFixtures(type: PlaceType): Place[] {
         type,
         name: createSeededName(template, `${type}:${area.id}`, index, names),
         area: area.name,
-        ...getSeededPointNear(id, area),
+        ...getSeededPointNear(`${id}:position`, area),
         open24h: getSeededFraction(`${id}:hours`) < open24hFraction,
         phone: hasPhone ? `+971 4 555 ${getSeededInteger(`${id}:phone`, 1000, 9999)}` : null,
       };

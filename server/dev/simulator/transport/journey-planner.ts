@@ -3,7 +3,13 @@ import type { Journey, JourneyPlan } from '../../../src/modules/journeys/schemas
 import type { Coordinates } from '../../../src/schemas/coordinates.js';
 import { sortByDistance } from '../../../src/utils/distance.js';
 import { getMetroFareFils, getTaxiFareFils } from './journey-fares.js';
-import { createSegment, getStreetDistanceMeters, getTotalMinutes, WAIT_MINUTES, type Segment } from './journey-segments.js';
+import {
+  createSegment,
+  getStreetDistanceMeters,
+  getTotalMinutes,
+  WAIT_MINUTES,
+  type Segment,
+} from './journey-segments.js';
 import { findNextOpening } from './metro-hours.js';
 import { STATIONS, type Station } from './metro-network.js';
 import { findFastestRides } from './metro-paths.js';
@@ -34,7 +40,11 @@ function listAccessSegments(distanceMeters: number): Segment[] {
 }
 
 /** Returns null when the ways to and from the stations are no shorter than the direct way. */
-function planMetroJourney(origin: Coordinates, destination: Coordinates, departsAt: Date): Journey | null {
+function planMetroJourney(
+  origin: Coordinates,
+  destination: Coordinates,
+  departsAt: Date,
+): Journey | null {
   const firstStation = sortByDistance(STATIONS, origin)[0] as Station;
   const lastStation = sortByDistance(STATIONS, destination)[0] as Station;
   const accessMeters = getStreetDistanceMeters(origin, firstStation);
@@ -62,7 +72,11 @@ function findRequiredOpening(journey: Journey): Date | null {
   return openings.find((opening) => opening !== null) ?? null;
 }
 
-export function createJourneyPlan(origin: Coordinates, destination: Coordinates, departsAt: Date): JourneyPlan {
+export function createJourneyPlan(
+  origin: Coordinates,
+  destination: Coordinates,
+  departsAt: Date,
+): JourneyPlan {
   const directMeters = getStreetDistanceMeters(origin, destination);
   const journeys = [scheduleJourney([createSegment('taxi', directMeters)], departsAt)];
   if (directMeters <= MAX_WALK_METERS) {

@@ -10,7 +10,11 @@ import { STATIONS } from './metro-network.js';
 const SERVICE_RADIUS_METERS = 50_000;
 
 const LOCATIONS: JourneyLocation[] = [
-  ...STATIONS.map((station, index) => ({ ...station, id: `station_${index + 1}`, kind: 'station' as const })),
+  ...STATIONS.map((station, index) => ({
+    ...station,
+    id: `station_${index + 1}`,
+    kind: 'station' as const,
+  })),
   ...AREAS.map((area) => ({ ...area, kind: 'area' as const })),
 ];
 

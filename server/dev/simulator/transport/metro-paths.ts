@@ -3,7 +3,9 @@ import { createSegment, getTotalMinutes, type Segment } from './journey-segments
 import { INTERCHANGES, METRO_ROUTES, type Station } from './metro-network.js';
 
 function findDirectRide(from: Station, to: Station): Segment | null {
-  const route = METRO_ROUTES.find(({ stations }) => stations.includes(from) && stations.includes(to));
+  const route = METRO_ROUTES.find(
+    ({ stations }) => stations.includes(from) && stations.includes(to),
+  );
   if (!route || from === to) {
     return null;
   }

@@ -13,7 +13,10 @@ function parseDeparture(departsAt: string, now: Date): Date {
   const departure = new Date(departsAt);
   const daysFromNow = Math.abs(departure.getTime() - now.getTime()) / DAY_MS;
   if (Number.isNaN(daysFromNow) || daysFromNow > MAX_DAYS_FROM_NOW) {
-    throw new ApiError('validation_failed', `departsAt must be within ${MAX_DAYS_FROM_NOW} days of now`);
+    throw new ApiError(
+      'validation_failed',
+      `departsAt must be within ${MAX_DAYS_FROM_NOW} days of now`,
+    );
   }
   return departure;
 }

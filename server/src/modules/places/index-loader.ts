@@ -14,7 +14,9 @@ interface IndexKey {
  * Returns a function that gives the index of one type's stored places. Each call reads one row's
  * checksum, so a sync on any replica takes effect at once on all of them.
  */
-export function createPlaceIndexLoader(database: Database): (type: PlaceType) => Promise<PlaceIndex> {
+export function createPlaceIndexLoader(
+  database: Database,
+): (type: PlaceType) => Promise<PlaceIndex> {
   const cache = createCache({
     ttl: DAY_MS / SECOND_MS,
     storage: { type: 'memory', options: { size: PLACE_TYPES.length } },

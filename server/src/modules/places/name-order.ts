@@ -20,7 +20,11 @@ export function createCursor(lastPlace: Place, language: Language): string {
   return Buffer.from(getSortKey(lastPlace, language)).toString('base64url');
 }
 
-export function listPlacesAfterCursor(sortedPlaces: Place[], cursor: string, language: Language): Place[] {
+export function listPlacesAfterCursor(
+  sortedPlaces: Place[],
+  cursor: string,
+  language: Language,
+): Place[] {
   const cursorKey = Buffer.from(cursor, 'base64url').toString();
   const startIndex = sortedPlaces.findIndex(
     (place) => COLLATORS[language].compare(getSortKey(place, language), cursorKey) > 0,

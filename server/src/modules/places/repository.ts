@@ -6,7 +6,10 @@ import type { Place, PlaceType } from './schemas.js';
 const INSERT_BATCH_SIZE = 500;
 
 /** The checksum changes whenever the stored places of `type` do. */
-export async function findListChecksum(database: Database, type: PlaceType): Promise<string | null> {
+export async function findListChecksum(
+  database: Database,
+  type: PlaceType,
+): Promise<string | null> {
   const row = await database
     .selectFrom('places')
     .select('listChecksum')
@@ -31,7 +34,11 @@ export async function listPlaces(database: Database, type: PlaceType): Promise<P
 }
 
 /** Replaces the stored places of `type` atomically. Of two places with one id, the first is kept. */
-export async function replacePlaces(database: Database, type: PlaceType, places: Place[]): Promise<void> {
+export async function replacePlaces(
+  database: Database,
+  type: PlaceType,
+  places: Place[],
+): Promise<void> {
   const listChecksum = hash('sha256', JSON.stringify(places));
   if (listChecksum === (await findListChecksum(database, type))) {
     return;

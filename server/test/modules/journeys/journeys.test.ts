@@ -10,8 +10,16 @@ const locations = [
 ];
 
 async function planJourneys(fromName: string, toName: string, overrides = {}) {
-  const [from, to] = [fromName, toName].map((name) => locations.find((location) => location.name.en === name));
-  const query = { fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng, ...overrides };
+  const [from, to] = [fromName, toName].map((name) =>
+    locations.find((location) => location.name.en === name),
+  );
+  const query = {
+    fromLat: from.lat,
+    fromLng: from.lng,
+    toLat: to.lat,
+    toLng: to.lng,
+    ...overrides,
+  };
   return (await server.guest.get(`/journeys?${new URLSearchParams(query)}`)).body;
 }
 
@@ -31,7 +39,9 @@ it('changes lines at an interchange', async () => {
 
 it('connects every pair of stations by metro', () => {
   const unconnectedPairs = STATIONS.flatMap((from) =>
-    STATIONS.filter((to) => to !== from && !findMetroJourney(createJourneyPlan(from, to, server.clock.now()))).map((to) => [from.name.en, to.name.en]),
+    STATIONS.filter(
+      (to) => to !== from && !findMetroJourney(createJourneyPlan(from, to, server.clock.now())),
+    ).map((to) => [from.name.en, to.name.en]),
   );
 
   expect(unconnectedPairs).toEqual([]);
@@ -61,14 +71,21 @@ it.each([
 
 it.each([
   ['on a weekday night', '2027-03-16T03:00:00+04:00', '2027-03-16T01:00:00.000Z'],
-  ['when the ride would end after midnight', '2027-03-15T23:45:00+04:00', '2027-03-16T01:00:00.000Z'],
+  [
+    'when the ride would end after midnight',
+    '2027-03-15T23:45:00+04:00',
+    '2027-03-16T01:00:00.000Z',
+  ],
   ['before 08:00 on a Sunday', '2027-03-21T06:00:00+04:00', '2027-03-21T04:00:00.000Z'],
-])('gives the opening time instead of a metro journey %s', async (_label, departsAt, expectedOpening) => {
-  const plan = await planJourneys('Union', 'DMCC', { departsAt });
+])(
+  'gives the opening time instead of a metro journey %s',
+  async (_label, departsAt, expectedOpening) => {
+    const plan = await planJourneys('Union', 'DMCC', { departsAt });
 
-  expect(findMetroJourney(plan)).toBeUndefined();
-  expect(plan.metroOpensAt).toBe(expectedOpening);
-});
+    expect(findMetroJourney(plan)).toBeUndefined();
+    expect(plan.metroOpensAt).toBe(expectedOpening);
+  },
+);
 
 it('offers the metro after midnight on a Friday night', async () => {
   const plan = await planJourneys('Union', 'DMCC', { departsAt: '2027-03-20T00:05:00+04:00' });

@@ -51,7 +51,11 @@ describe('nearest places', () => {
     const origins = fastCheck.array(point, { minLength: 5, maxLength: 5 });
 
     const property = fastCheck.asyncProperty(points, origins, async (positions, userPositions) => {
-      const places = positions.map((position, index) => ({ ...PHARMACIES[0], ...position, id: String(index) }));
+      const places = positions.map((position, index) => ({
+        ...PHARMACIES[0],
+        ...position,
+        id: String(index),
+      }));
       await replacePlaces(server.database, 'pharmacy', places);
 
       for (const origin of userPositions) {
@@ -115,15 +119,20 @@ describe('open24h', () => {
 });
 
 describe('places by name', () => {
-  it.each(['en', 'ar'])('pages through every place in the order of its %s name', async (language) => {
-    const expectedNames = PHARMACIES.map((place) => place.name[language]).sort(new Intl.Collator(language).compare);
+  it.each(['en', 'ar'])(
+    'pages through every place in the order of its %s name',
+    async (language) => {
+      const expectedNames = PHARMACIES.map((place) => place.name[language]).sort(
+        new Intl.Collator(language).compare,
+      );
 
-    const places = await listAllPages({ language });
+      const places = await listAllPages({ language });
 
-    expect(places.map((place) => place.name[language])).toEqual(expectedNames);
-  });
+      expect(places.map((place) => place.name[language])).toEqual(expectedNames);
+    },
+  );
 
-  it("continues after a cursor whose place a sync has removed", async () => {
+  it('continues after a cursor whose place a sync has removed', async () => {
     const { items, nextCursor } = (await requestPlaces()).body;
     const expectedPage = await listPlaces({ cursor: nextCursor });
     const remainingPlaces = PHARMACIES.filter((place) => place.id !== items.at(-1).id);

@@ -1,0 +1,1 @@
+export const TAXI_BOOKING_NUMBER = '800 88088';

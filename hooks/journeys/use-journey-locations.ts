@@ -1,0 +1,12 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useDependencies } from '@/context/dependencies';
+import { PUBLIC_QUERY } from '@/services/query-client';
+import type { Schema } from '@/types/api';
+
+export function useJourneyLocations(): UseQueryResult<
+  { items: Schema<'JourneyLocation'>[] },
+  unknown
+> {
+  const { api } = useDependencies();
+  return useQuery(api.queryOptions('get', '/journeys/locations', {}, PUBLIC_QUERY));
+}
