@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import metroMapAsset from '@/assets/images/metro-map.webp';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { Typography } from '@/components/ui/Typography';
 import { METRO_MAP_SIZE } from '@/constants/metro-lines';
 import { usePanAndZoom } from '@/hooks/metro-map/use-pan-and-zoom';
 import { useLocale } from '@/hooks/use-locale';

@@ -50,26 +50,25 @@ export class KdTree<Item extends Coordinates> {
       return squaredDistance < (neighbors[count - 1]?.squaredDistance ?? Infinity);
     }
 
-    function visitNode(node: TreeNode<Item> | null): void {
-      if (!node) {
+    /** `closestVector` is the point nearest to `target` in the box that holds the subtree. */
+    function visitNode(node: TreeNode<Item> | null, closestVector: Vector): void {
+      if (!node || !isWithinSearchRadius(getSquaredDistance(target, closestVector))) {
         return;
       }
-      const planeOffset = target[node.axis] - node.vector[node.axis];
-      visitNode(planeOffset < 0 ? node.lower : node.upper);
+      const { axis, vector, lower, upper } = node;
+      const isTargetBelow = target[axis] < vector[axis];
+      visitNode(isTargetBelow ? lower : upper, closestVector);
 
-      const squaredDistance = getSquaredDistance(target, node.vector);
+      const squaredDistance = getSquaredDistance(target, vector);
       if (isWithinSearchRadius(squaredDistance)) {
         const index = neighbors.findLastIndex((other) => other.squaredDistance <= squaredDistance);
         neighbors.splice(index + 1, 0, { item: node.item, squaredDistance });
         neighbors.splice(count);
       }
-      // Every point beyond the splitting plane is at least as far away as the plane.
-      if (isWithinSearchRadius(planeOffset ** 2)) {
-        visitNode(planeOffset < 0 ? node.upper : node.lower);
-      }
+      visitNode(isTargetBelow ? upper : lower, closestVector.with(axis, vector[axis]) as Vector);
     }
 
-    visitNode(this.root);
+    visitNode(this.root, target);
     return neighbors.map(({ item }) => item);
   }
 }

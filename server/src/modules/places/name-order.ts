@@ -20,14 +20,23 @@ export function createCursor(lastPlace: Place, language: Language): string {
   return Buffer.from(getSortKey(lastPlace, language)).toString('base64url');
 }
 
+/** Finds the cursor's position by binary search. */
 export function listPlacesAfterCursor(
   sortedPlaces: Place[],
   cursor: string,
   language: Language,
 ): Place[] {
   const cursorKey = Buffer.from(cursor, 'base64url').toString();
-  const startIndex = sortedPlaces.findIndex(
-    (place) => COLLATORS[language].compare(getSortKey(place, language), cursorKey) > 0,
-  );
-  return startIndex === -1 ? [] : sortedPlaces.slice(startIndex);
+  let lowIndex = 0;
+  let highIndex = sortedPlaces.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const middleKey = getSortKey(sortedPlaces[middleIndex] as Place, language);
+    if (COLLATORS[language].compare(middleKey, cursorKey) > 0) {
+      highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
+    }
+  }
+  return sortedPlaces.slice(lowIndex);
 }
