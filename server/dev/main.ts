@@ -7,6 +7,7 @@ import { systemClock } from '../src/utils/time.js';
 import { DevConfig } from './config.js';
 import { prepareDatabase } from './databases.js';
 import { seedTestLogins } from './seed-test-logins.js';
+import { startPublishingFlightProgress } from './simulator/airports/flight-progress.js';
 import { openMysqlStateStorage } from './simulator/mysql-state-storage.js';
 import type { RecordedMessage } from './simulator/simulator.js';
 import { startSimulator } from './simulator/start-simulator.js';
@@ -38,6 +39,7 @@ async function startDevServer(): Promise<void> {
   await seedTestLogins(stack);
   await stack.app.listen({ host: config.HOST, port: config.PORT });
   stack.app.jobs.start();
+  startPublishingFlightProgress(stack.simulator);
 
   console.log(`API: http://localhost:${config.PORT}`);
   console.log(`Gateway simulator: ${stack.simulatorUrl}`);

@@ -9,6 +9,7 @@ import { systemClock, type Clock } from '../src/utils/time.js';
 import { DevConfig } from './config.js';
 import { createTemporaryDatabaseUrl, dropDatabase, prepareDatabase } from './databases.js';
 import { createFakeCodeSender } from './fake-code-sender.js';
+import { createFlightDelayPlugin } from './flight-delay-plugin.js';
 import { previewCorsPlugin } from './preview-cors.js';
 import { startSimulator, type RunningSimulator } from './simulator/start-simulator.js';
 
@@ -49,7 +50,7 @@ export function createDevStack(
       sms: createFakeCodeSender('sms', simulator),
     },
   };
-  const app = buildApp(dependencies, [previewCorsPlugin]);
+  const app = buildApp(dependencies, [previewCorsPlugin, createFlightDelayPlugin(simulator)]);
 
   // A browser keeps unused connections open, which would delay the shutdown by a minute.
   app.addHook('preClose', async () => app.server.closeAllConnections());

@@ -39,8 +39,8 @@ export function buildApp(
   app.register(authenticationPlugin);
   app.register(rateLimitsPlugin);
   app.register(openApiPlugin);
-  app.register(publicDataPlugin);
   app.register(jobsPlugin);
+  app.register(publicDataPlugin);
   app.register(paymentHandlersPlugin);
   app.register(gatewayEventsPlugin);
 

@@ -1,3 +1,4 @@
+import type { LocalizedText } from '../schemas/common.js';
 import { normalizeCharacters } from './characters.js';
 
 /**
@@ -15,4 +16,12 @@ export function normalizeSearchText(input: string): string {
     .map((word) => word.replace(/^ال(?=..)/, ''))
     .join(' ')
     .trim();
+}
+
+/** Whether each word of `query` occurs in one of `texts`, in either language. */
+export function matchesSearchQuery(query: string, texts: LocalizedText[]): boolean {
+  const searchText = normalizeSearchText(texts.flatMap(({ ar, en }) => [ar, en]).join(' '));
+  return normalizeSearchText(query.replace(/[,،]/g, ' '))
+    .split(' ')
+    .every((word) => searchText.includes(word));
 }

@@ -1,6 +1,7 @@
 import { createCache, type Cache } from 'async-cache-dedupe';
 import fastifyPlugin from 'fastify-plugin';
 import type { Static, TObject, TSchema } from 'typebox';
+import type { Database } from '../database/database.js';
 import type { AgencyGateway } from '../gateway/agency-gateway.js';
 import type { GatewayOperation } from '../gateway/operation.js';
 
@@ -9,6 +10,7 @@ const MAX_ENTRIES_PER_OPERATION = 200;
 /** Gateway responses that are equal for every user, cached in memory with request coalescing. */
 class PublicDataCache {
   private readonly caches: { path: string; cache: Cache }[] = [];
+  private readonly versionByPath = new Map<string, number>();
 
   constructor(private readonly agencyGateway: AgencyGateway) {}
 
@@ -30,6 +32,26 @@ class PublicDataCache {
     const entries = this.caches.filter(({ path }) => path === operation.path);
     await Promise.all(entries.map(({ cache }) => cache.clear()));
   }
+
+  /** The other replicas discard theirs at their first `syncVersions` after the commit. */
+  async invalidateOnAllReplicas(transaction: Database, { path }: { path: string }): Promise<void> {
+    await transaction
+      .insertInto('publicDataVersions')
+      .values({ path, version: 1 })
+      .onDuplicateKeyUpdate((builder) => ({ version: builder('version', '+', 1) }))
+      .execute();
+    await this.invalidate({ path });
+  }
+
+  async syncVersions(database: Database): Promise<void> {
+    const rows = await database.selectFrom('publicDataVersions').selectAll().execute();
+    for (const { path, version } of rows) {
+      if (this.versionByPath.get(path) !== version) {
+        this.versionByPath.set(path, version);
+        await this.invalidate({ path });
+      }
+    }
+  }
 }
 
 declare module 'fastify' {
@@ -40,4 +62,10 @@ declare module 'fastify' {
 
 export const publicDataPlugin = fastifyPlugin(async (app) => {
   app.decorate('publicData', new PublicDataCache(app.dependencies.agencyGateway));
+  app.jobs.add({
+    name: 'sync-public-data-versions',
+    scope: 'replica',
+    intervalMs: app.dependencies.config.JOB_INTERVAL_MS,
+    run: () => app.publicData.syncVersions(app.dependencies.database),
+  });
 });

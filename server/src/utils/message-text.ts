@@ -1,6 +1,12 @@
 import type { LocalizedText } from '../schemas/common.js';
 
 const amountFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
+const timeFormat = new Intl.DateTimeFormat('en-US', { timeStyle: 'short', timeZone: 'Asia/Dubai' });
+
+export function formatTime(instant: Date): LocalizedText {
+  const [time, dayPeriod] = timeFormat.format(instant).split(/\s/);
+  return { ar: `${time} ${dayPeriod === 'AM' ? 'ص' : 'م'}`, en: `${time} ${dayPeriod}` };
+}
 
 export function formatAmount(amountFils: number): LocalizedText {
   const dirhams = amountFormat.format(amountFils / 100);

@@ -1,1 +1,1 @@
-export const PUSH_ERROR_CODES = {} as const;
+export const PUSH_ERROR_CODES = { flight_not_found: 422 } as const;

@@ -1,11 +1,11 @@
 import { Type } from 'typebox';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { appendBills, createProviderAccount } from '../../../dev/simulator/providers/accounts.js';
-import { buildApp } from '../../../src/app.js';
 import { defineGatewayEvent } from '../../../src/gateway/event.js';
 import { billIssued } from '../../../src/modules/bills/gateway.js';
 import { createNotifications } from '../../../src/modules/notifications/create-notifications.js';
 import { deliverEvent, runEventJob } from '../../support/gateway-events.js';
+import { startReplica } from '../../support/replica.js';
 import { startTestServer, type TestUser } from '../../support/test-server.js';
 
 const server = await startTestServer();
@@ -23,13 +23,6 @@ async function prepareBill(...users: TestUser[]) {
 
 async function getUnreadCount(user: TestUser) {
   return (await user.get('/home')).body.unreadCount;
-}
-
-async function startReplica() {
-  const app = buildApp(server.app.dependencies);
-  onTestFinished(() => app.close());
-  await app.ready();
-  return { app };
 }
 
 it('notifies each user who has linked the account of an issued bill, and no other', async () => {
@@ -51,7 +44,7 @@ it("adds an issued bill to Home's total and to the bill list", async () => {
 
 it('processes an event once when two replicas poll together', async () => {
   const user = await server.signIn();
-  const replica = await startReplica();
+  const replica = await startReplica(server);
   server.simulator.events.publish(billIssued, await prepareBill(user));
 
   await Promise.all([runEventJob(server), runEventJob(replica)]);
@@ -63,7 +56,7 @@ it('does not repeat an event after a restart', async () => {
   const user = await server.signIn();
   await deliverEvent(server, billIssued, await prepareBill(user));
 
-  await runEventJob(await startReplica());
+  await runEventJob(await startReplica(server));
 
   expect(await getUnreadCount(user)).toBe(1);
 });
