@@ -3,6 +3,8 @@ import { registerRootComponent } from 'expo';
 import { lazy, type ReactElement } from 'react';
 import { AppRoot } from '@/components/root/AppRoot';
 import { createDependencies } from '@/services/create-dependencies';
+import { createApiPushService } from '@/services/push/api-push-service';
+import { registerPushBackgroundTask } from '@/services/push/background-task';
 import { secureTokenStorage } from '@/storage/token-storage';
 import { getDevApiUrl } from './api-url';
 import { addMissingColorSchemeSetter } from './browser/appearance';
@@ -10,6 +12,7 @@ import { BrowserFrame } from './browser/BrowserFrame';
 import { BrowserMap } from './browser/BrowserMap';
 import { addMissingTextInputState } from './browser/text-input-state';
 import { browserTokenStorage } from './browser/token-storage';
+import { createFakePushService } from './fake-push-service';
 
 const isBrowser = process.env.EXPO_OS === 'web';
 
@@ -20,11 +23,14 @@ const MapComponent =
     ? BrowserMap
     : lazy(async () => ({ default: (await import('@/components/map/NativeMap')).NativeMap }));
 
+const apiUrl = getDevApiUrl();
 const dependencies = createDependencies({
-  apiUrl: getDevApiUrl(),
+  apiUrl,
   tokenStorage: isBrowser ? browserTokenStorage : secureTokenStorage,
   MapComponent,
+  createPushService: (client) => createFakePushService(createApiPushService(client), apiUrl),
 });
+void registerPushBackgroundTask(dependencies);
 
 if (isBrowser) {
   addMissingColorSchemeSetter();

@@ -6,6 +6,7 @@ import type { paths } from '@/types/api.generated';
 import type { MapProps } from '@/types/map';
 import { createApiClient, type ApiClient } from './api-client';
 import { OfflineCache } from './offline-cache';
+import type { PushService } from './push/push-service';
 import { createQueryClient } from './query-client';
 import { createSessionService, type SessionService } from './session-service';
 
@@ -14,6 +15,7 @@ interface EntryOptions {
   apiUrl: string;
   tokenStorage: TokenStorage;
   MapComponent: ComponentType<MapProps>;
+  createPushService: (client: ApiClient) => PushService;
 }
 
 export interface Dependencies {
@@ -24,6 +26,7 @@ export interface Dependencies {
   queryClient: QueryClient;
   offlineCache: OfflineCache;
   sessionService: SessionService;
+  pushService: PushService;
   MapComponent: ComponentType<MapProps>;
 }
 
@@ -31,11 +34,13 @@ export function createDependencies({
   apiUrl,
   tokenStorage,
   MapComponent,
+  createPushService,
 }: EntryOptions): Dependencies {
   const queryClient = createQueryClient();
   const offlineCache = new OfflineCache(queryClient);
   const sessionService = createSessionService(tokenStorage, offlineCache);
   const client = createApiClient(apiUrl, () => sessionService.expireSession());
   const api = createQueryApi(client);
-  return { client, api, queryClient, offlineCache, sessionService, MapComponent };
+  const pushService = createPushService(client);
+  return { client, api, queryClient, offlineCache, sessionService, pushService, MapComponent };
 }

@@ -18,6 +18,13 @@ export const PUBLIC_QUERY = { meta: { isPublic: true } };
 /** Options for a search or look-up, whose keys are unbounded: it is not stored on the phone. */
 export const TRANSIENT_QUERY = { meta: { isTransient: true }, gcTime: 5 * MINUTE_MS };
 
+/** Phone state needs no network, is never stored, and is not refetched by writes. */
+export const DEVICE_QUERY = {
+  ...TRANSIENT_QUERY,
+  meta: { isTransient: true, isPublic: true },
+  networkMode: 'always',
+} as const;
+
 export const PERSONAL_QUERY_FILTER: QueryFilters = { predicate: (query) => !query.meta?.isPublic };
 
 export function isPersistedQuery(query: Query): boolean {

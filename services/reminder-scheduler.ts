@@ -1,24 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { selectSchedulableReminders, type Reminder } from '@/utils/reminders';
+import { serializeCalls } from '@/utils/serialize-calls';
 import type { Locale } from './locale';
+import { requestNotificationPermission } from './notification-channels';
 
 const ANDROID_CHANNEL_ID = 'reminders';
 
-let lastSync: Promise<unknown> = Promise.resolve();
-
-/** Resolves to false when the user refuses, or when the device cannot schedule notifications. */
-export async function requestReminderPermission({ t }: Locale): Promise<boolean> {
-  try {
-    // Android shows its permission prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: t('reminders.channelName'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    await Notifications.getAllScheduledNotificationsAsync();
-    return (await Notifications.requestPermissionsAsync()).granted;
-  } catch {
-    return false;
-  }
+export function requestReminderPermission(locale: Locale): Promise<boolean> {
+  return requestNotificationPermission(ANDROID_CHANNEL_ID, locale);
 }
 
 async function replaceScheduledReminders(reminders: Reminder[], locale: Locale): Promise<void> {
@@ -50,14 +39,11 @@ async function replaceScheduledReminders(reminders: Reminder[], locale: Locale):
 }
 
 /** Makes the phone's scheduled notifications match `reminders`. Calls run in sequence. */
-export async function syncReminders(reminders: Reminder[], locale: Locale): Promise<void> {
-  lastSync = lastSync
-    .then(() => replaceScheduledReminders(reminders, locale))
-    .catch(() => {
-      // The permission can be withdrawn at any time. The next sync schedules what is missing.
-    });
-  await lastSync;
-}
+export const syncReminders = serializeCalls((reminders: Reminder[], locale: Locale) =>
+  replaceScheduledReminders(reminders, locale).catch(() => {
+    // The permission can be withdrawn at any time. The next sync schedules what is missing.
+  }),
+);
 
 /** By default the phone shows no notification while the app is open. */
 export function showNotificationsInForeground(): void {

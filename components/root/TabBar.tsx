@@ -3,6 +3,7 @@ import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { FLOATING_SHADOW, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useHome } from '@/hooks/home/use-home';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { useTheme } from '@/hooks/use-theme';
 import { TAB_NAMES, TabButton } from './TabButton';
@@ -10,6 +11,7 @@ import { TAB_NAMES, TabButton } from './TabButton';
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { tw, scheme } = useTheme();
   const { safeBottom } = useScreenInsets();
+  const unreadCount = useHome().data?.unreadCount;
   // Android's blur is experimental and slow, so its bar is nearly opaque instead.
   const hasBlur = Platform.OS === 'ios';
 
@@ -35,6 +37,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             key={name}
             name={name}
             isSelected={name === state.routeNames[state.index]}
+            unreadCount={name === 'inbox' ? unreadCount : 0}
             onPress={() => navigation.navigate(name)}
           />
         ))}

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { readCurrentPosition } from '@/services/location';
-import { TRANSIENT_QUERY } from '@/services/query-client';
+import { DEVICE_QUERY } from '@/services/query-client';
 import type { Coordinates } from '@/types/map';
 
 /** `undetermined` means that the system prompt can be shown. */
@@ -14,13 +14,6 @@ export interface CurrentPosition {
   /** Shows the system prompt if the permission is missing, and reads the position again. */
   requestPosition: () => void;
 }
-
-/** Phone state needs no network, is never stored, and is not refetched by writes. */
-const DEVICE_QUERY = {
-  ...TRANSIENT_QUERY,
-  meta: { isTransient: true, isPublic: true },
-  networkMode: 'always',
-} as const;
 
 /** Never prompts by itself: LocationNotice explains the request first. */
 export function useCurrentPosition(): CurrentPosition {

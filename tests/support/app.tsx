@@ -9,6 +9,7 @@ import { createDeviceStorageEntries } from '@/dev/backend/device-storage';
 import { TemporaryBackend, type BackendUser } from '@/dev/backend/temporary-backend';
 import { BrowserMap } from '@/dev/browser/BrowserMap';
 import { createDependencies, type Dependencies } from '@/services/create-dependencies';
+import { createApiPushService } from '@/services/push/api-push-service';
 import { CACHE_STORAGE_KEY } from '@/storage/cache-persister';
 import { secureTokenStorage } from '@/storage/token-storage';
 import { outageStore } from '@/stores/outage-store';
@@ -38,15 +39,20 @@ export function killApp() {
   }
 }
 
-/** Starts the app at `route` with whatever the phone has stored. */
-export async function restartApp(route = '/') {
-  killApp();
-  mockLaunch.url = `liwan://${route}`;
-  const dependencies = createDependencies({
+export function createTestDependencies(createPushService = createApiPushService) {
+  return createDependencies({
     apiUrl: backend.apiUrl,
     tokenStorage: secureTokenStorage,
     MapComponent: BrowserMap,
+    createPushService,
   });
+}
+
+/** Starts the app at `route` with whatever the phone has stored. */
+export async function restartApp(route = '/', createPushService = createApiPushService) {
+  killApp();
+  mockLaunch.url = `liwan://${route}`;
+  const dependencies = createTestDependencies(createPushService);
   const { unmount } = render(
     <View>
       <AppRoot dependencies={dependencies} routes={routes} />

@@ -1,1 +1,1 @@
-export const pushErrors = {};
+export const pushErrors = { flight_not_found: 'لم تعد هذه الرحلة على لوحة الرحلات.' };

@@ -1,1 +1,1 @@
-export const pushErrors = {};
+export const pushErrors = { flight_not_found: 'This flight is no longer on the board.' };

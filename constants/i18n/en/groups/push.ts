@@ -1,1 +1,4 @@
-export {};
+export { flights } from '../flights';
+export { notifications } from '../notifications';
+export { relativeDays } from '../relative-days';
+export { roads } from '../roads';

@@ -8,7 +8,10 @@ import {
 import { billIssued, type GatewayBill } from './gateway.js';
 import { getBillId, storeBills } from './repository.js';
 
-export function formatBillNotification({ accountNumber, amountDueFils }: Pick<GatewayBill, 'accountNumber' | 'amountDueFils'>): NotificationText {
+export function formatBillNotification({
+  accountNumber,
+  amountDueFils,
+}: Pick<GatewayBill, 'accountNumber' | 'amountDueFils'>): NotificationText {
   const amount = formatAmount(amountDueFils);
   return {
     title: { ar: 'صدرت فاتورة جديدة', en: 'New bill issued' },

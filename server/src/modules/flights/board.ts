@@ -37,9 +37,7 @@ export function searchFlights(flights: Flight[], query: string): Flight[] {
   }
   return flights.filter(
     ({ number, airportCode, city, airline }) =>
-      number.startsWith(code) ||
-      airportCode === code ||
-      matchesSearchQuery(query, [city, airline]),
+      number.startsWith(code) || airportCode === code || matchesSearchQuery(query, [city, airline]),
   );
 }
 

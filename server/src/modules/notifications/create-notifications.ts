@@ -54,7 +54,9 @@ export async function pushToUsers(
   if (userIds.length === 0) {
     return;
   }
-  const recipients = await listRecipients(transaction, now, (builder) => builder('pushTokens.userId', 'in', userIds));
+  const recipients = await listRecipients(transaction, now, (builder) =>
+    builder('pushTokens.userId', 'in', userIds),
+  );
   const recipientsByUserId = groupBy(recipients, ({ userId }) => userId);
   const messages = enabledNotifications.flatMap(({ userId, kind, recordId, title }) =>
     (recipientsByUserId.get(userId) ?? []).map(({ token, sessionId, language }) => ({

@@ -1,4 +1,10 @@
-import { expressionBuilder, type Expression, type ExpressionBuilder, type Selectable, type SqlBool } from 'kysely';
+import {
+  expressionBuilder,
+  type Expression,
+  type ExpressionBuilder,
+  type Selectable,
+  type SqlBool,
+} from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { DB, PushTokens } from '../../database/tables.generated.js';
 import { runTransaction } from '../../database/transaction.js';
@@ -33,7 +39,11 @@ export function findPushToken(
   database: Database,
   token: string,
 ): Promise<Selectable<PushTokens> | undefined> {
-  return database.selectFrom('pushTokens').selectAll().where('token', '=', token).executeTakeFirst();
+  return database
+    .selectFrom('pushTokens')
+    .selectAll()
+    .where('token', '=', token)
+    .executeTakeFirst();
 }
 
 export async function assertRegistered(database: Database, token: string): Promise<void> {

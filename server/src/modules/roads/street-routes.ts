@@ -29,9 +29,7 @@ const streetRoutes: FastifyPluginAsyncTypebox = async (app) => {
     },
     async ({ query: { query = '' } }) => {
       const { items: streets } = await loadStreets({});
-      const matches = streets.filter(({ name, area }) =>
-        matchesSearchQuery(query, [name, area]),
-      );
+      const matches = streets.filter(({ name, area }) => matchesSearchQuery(query, [name, area]));
       return { items: matches.slice(0, MAX_RESULT_COUNT) };
     },
   );

@@ -155,10 +155,21 @@ describe('following', () => {
     const tokens = Array.from({ length: 10_000 }, () => randomUUID());
     const expiresAt = new Date(flight.scheduled);
     const follow = { flightNumber: 'EK923', scheduled: expiresAt, lastState: '', expiresAt };
-    await insertRows(database, 'pushTokens', tokens.map((token) => ({ token, language: 'en', expiresAt })));
-    await insertRows(database, 'flightFollowers', tokens.map((token) => ({ ...follow, token })));
+    await insertRows(
+      database,
+      'pushTokens',
+      tokens.map((token) => ({ token, language: 'en', expiresAt })),
+    );
+    await insertRows(
+      database,
+      'flightFollowers',
+      tokens.map((token) => ({ ...follow, token })),
+    );
     const transformResult = vi.fn(async ({ result }) => result);
-    const transaction = database.withPlugin({ transformQuery: ({ node }) => node, transformResult });
+    const transaction = database.withPlugin({
+      transformQuery: ({ node }) => node,
+      transformResult,
+    });
 
     await app.gatewayEvents.dispatchEvent(
       { transaction, now: clock.now() },

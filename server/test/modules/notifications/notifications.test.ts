@@ -145,7 +145,11 @@ describe('push', () => {
   });
 
   function listQueuedRows({ token }: { token: string }) {
-    return server.database.selectFrom('pushMessages').selectAll().where('token', '=', token).execute();
+    return server.database
+      .selectFrom('pushMessages')
+      .selectAll()
+      .where('token', '=', token)
+      .execute();
   }
 
   it('deletes queued messages at sign-out, and queues no more', async () => {

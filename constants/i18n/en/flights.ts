@@ -1,0 +1,33 @@
+export const flights = {
+  title: 'Flights',
+  directions: {
+    arrival: 'Arrivals',
+    departure: 'Departures',
+  },
+  search: 'Flight number or city',
+  emptyTitle: 'No flights found',
+  emptyMessage: 'Check the flight number, or search by city.',
+  searchIn: {
+    arrival: 'Search arrivals',
+    departure: 'Search departures',
+  },
+  flightTitle: 'Flight {{number, ltr}}',
+  numberAndTerminal: '{{number, ltr}} · Terminal {{terminal}}',
+  scheduledAt: 'Scheduled {{scheduled, time}}',
+  airline: 'Airline',
+  scheduled: 'Scheduled',
+  estimated: 'Estimated',
+  statuses: {
+    scheduled: 'On time',
+    delayed: 'Delayed',
+    boarding: 'Boarding',
+    departed: 'Departed',
+    landed: 'Landed',
+    cancelled: 'Cancelled',
+  },
+  following: 'Following',
+  follow: 'Follow this flight',
+  unfollow: 'Stop following',
+  followHint: 'Get an alert each time its status changes.',
+  followingHint: 'You will get an alert each time its status changes, until it leaves or lands.',
+} as const;

@@ -1,0 +1,4 @@
+export const relativeDays = {
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+} as const;

@@ -1,0 +1,22 @@
+export const roads = {
+  speedLimits: 'Speed limits',
+  speedLimit: 'Speed limit {{speedLimitKph, number}} km/h',
+  search: 'Street or area',
+  currentStreet: 'Nearest to you',
+  streets: 'Streets',
+  updateLocation: 'Update my location',
+  locationExplanation: 'Liwan uses your location to find the street you are on. It is not stored.',
+  followSigns: 'In km/h. Always follow the signs on the road.',
+  noStreetNearby: 'We have no speed limit for where you are. Search for a street instead.',
+  noStreetsTitle: 'No streets found',
+  noStreetsMessage: 'Check the spelling, or search by area.',
+  accidents: 'Accident alerts',
+  subscribe: 'Alert me to new accidents',
+  subscribeHint: 'As the police report them',
+  noAccidents: 'No accidents are affecting traffic',
+  severities: {
+    minor: 'Minor',
+    moderate: 'Moderate',
+    major: 'Major',
+  },
+} as const;

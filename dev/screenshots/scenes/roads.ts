@@ -1,0 +1,16 @@
+import type { Scene } from '../scene';
+
+const scenes: Scene[] = [
+  {
+    name: 'speed-limits',
+    route: '/speed-limits',
+    async interact({ page, t }) {
+      await page.context().grantPermissions(['geolocation']);
+      await page.reload();
+      await page.getByText(t('roads.followSigns')).waitFor();
+    },
+  },
+  { name: 'accidents', route: '/accidents' },
+];
+
+export default scenes;

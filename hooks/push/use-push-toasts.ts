@@ -1,0 +1,38 @@
+import type { QueryFilters } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useDependencies } from '@/context/dependencies';
+import type { PushMessage } from '@/services/push/push-service';
+import { PERSONAL_QUERY_FILTER } from '@/services/query-client';
+import { showToast } from '@/stores/toast-store';
+import { getRecordRoute } from '@/utils/record-route';
+
+const AFFECTED_QUERY_FILTERS: QueryFilters[] = [
+  PERSONAL_QUERY_FILTER,
+  { queryKey: ['get', '/flights'] },
+  { queryKey: ['get', '/accidents'] },
+];
+
+function showPushToast(message: PushMessage): void {
+  // The Payment screen has shown the result. A late "not completed" could follow a successful retry.
+  if (message.kind === 'payment') {
+    return;
+  }
+  const text = [message.title, message.body].filter(Boolean).join('\n');
+  showToast(text, 'info', () => router.navigate(getRecordRoute(message)));
+}
+
+/** Shows each push that arrives while the app is open, and refreshes what it may have changed. */
+export function usePushToasts(): void {
+  const { pushService, queryClient } = useDependencies();
+  useEffect(
+    () =>
+      pushService.onMessage((message) => {
+        showPushToast(message);
+        for (const filter of AFFECTED_QUERY_FILTERS) {
+          void queryClient.invalidateQueries(filter);
+        }
+      }),
+    [pushService, queryClient],
+  );
+}

@@ -1,0 +1,9 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useDependencies } from '@/context/dependencies';
+import { PUBLIC_QUERY } from '@/services/query-client';
+import type { Schema } from '@/types/api';
+
+export function useAccidents(): UseQueryResult<{ items: Schema<'Accident'>[] }, unknown> {
+  const { api } = useDependencies();
+  return useQuery(api.queryOptions('get', '/accidents', {}, PUBLIC_QUERY));
+}

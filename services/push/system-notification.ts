@@ -1,0 +1,18 @@
+import * as Notifications from 'expo-notifications';
+import { preferencesStore } from '@/stores/preferences-store';
+import { getRecordRoute } from '@/utils/record-route';
+import { LOCALES } from '../locale';
+import { createChannel, type ChannelId } from '../notification-channels';
+import type { PushMessage } from './push-service';
+
+export const PUSH_CHANNEL_ID: ChannelId = 'notifications';
+
+export async function showSystemNotification(message: PushMessage): Promise<void> {
+  const { id, title, body } = message;
+  await createChannel(PUSH_CHANNEL_ID, LOCALES[preferencesStore.getState().language]);
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { route: getRecordRoute(message) } },
+    trigger: { channelId: PUSH_CHANNEL_ID },
+  });
+}
