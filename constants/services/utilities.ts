@@ -1,6 +1,6 @@
 import type { Service } from './service';
 
-export const CORE_SERVICES: Service[] = [
+export const UTILITY_SERVICES: Service[] = [
   {
     id: 'electricity_water_bill',
     category: 'utilities',
@@ -64,6 +64,32 @@ export const CORE_SERVICES: Service[] = [
     },
   },
   {
+    id: 'customs_topup',
+    category: 'utilities',
+    agency: 'customs',
+    access: 'account',
+    route: '/top-ups/customs',
+    icon: 'inventory-2',
+    name: { ar: 'شحن رصيد الجمارك', en: 'Customs top-up' },
+    keywords: {
+      ar: 'جمرك رسوم جمركية تخليص استيراد تصدير تعبئة حساب',
+      en: 'duty clearance import export topup recharge balance credit',
+    },
+  },
+  {
+    id: 'consumption',
+    category: 'utilities',
+    agency: 'electricity_water',
+    access: 'account',
+    route: '/consumption',
+    icon: 'bar-chart',
+    name: { ar: 'الاستهلاك', en: 'Consumption' },
+    keywords: {
+      ar: 'كهرباء مياه ماء عداد قراءة ديوا كيلوواط جالون ترشيد',
+      en: 'electricity water power usage meter reading dewa kwh gallons chart',
+    },
+  },
+  {
     id: 'linked_accounts',
     category: 'utilities',
     agency: null,
@@ -72,44 +98,5 @@ export const CORE_SERVICES: Service[] = [
     icon: 'link',
     name: { ar: 'الحسابات المرتبطة', en: 'Linked accounts' },
     keywords: { ar: 'ربط إضافة حذف حساب', en: 'link add remove account number' },
-  },
-  {
-    id: 'weather',
-    category: 'general',
-    agency: 'municipality',
-    access: 'public',
-    route: '/weather',
-    icon: 'wb-sunny',
-    name: { ar: 'الطقس', en: 'Weather' },
-    keywords: {
-      ar: 'جو حرارة رطوبة مطر رياح توقعات',
-      en: 'forecast temperature humidity rain wind',
-    },
-  },
-  {
-    id: 'prayer_times',
-    category: 'islam',
-    agency: 'islamic_affairs',
-    access: 'public',
-    route: '/prayer-times',
-    icon: 'schedule',
-    name: { ar: 'مواقيت الصلاة', en: 'Prayer times' },
-    keywords: {
-      ar: 'أوقات أذان فجر ظهر عصر مغرب عشاء شروق هجري إفطار رمضان',
-      en: 'salah salat namaz adhan azan fajr dhuhr asr maghrib isha sunrise hijri iftar ramadan',
-    },
-  },
-  {
-    id: 'emergency_numbers',
-    category: 'justice',
-    agency: null,
-    access: 'public',
-    route: '/emergency',
-    icon: 'call',
-    name: { ar: 'أرقام الطوارئ', en: 'Emergency numbers' },
-    keywords: {
-      ar: 'شرطة إسعاف حريق إطفاء دفاع مدني نجدة',
-      en: 'police ambulance fire sos help 999 998 997 991',
-    },
   },
 ];

@@ -1,19 +1,6 @@
 import type { Service } from './service';
 
-export const FAMILY_SERVICES: Service[] = [
-  {
-    id: 'events',
-    category: 'general',
-    agency: 'economy',
-    access: 'public',
-    route: '/events',
-    icon: 'event',
-    name: { ar: 'فعاليات المدينة', en: 'City events' },
-    keywords: {
-      ar: 'فعالية تقويم مهرجان مهرجانات حفل حفلات معرض معارض أنشطة ترفيه عطلة',
-      en: 'event calendar whats on festival concert exhibition activities weekend',
-    },
-  },
+export const HEALTH_SERVICES: Service[] = [
   {
     id: 'doctors',
     category: 'health',
@@ -41,6 +28,19 @@ export const FAMILY_SERVICES: Service[] = [
     },
   },
   {
+    id: 'nearby_health_facilities',
+    category: 'health',
+    agency: null,
+    access: 'public',
+    route: '/places/health_facility',
+    icon: 'near-me',
+    name: { ar: 'أقرب العيادات والمستشفيات', en: 'Nearest clinics and hospitals' },
+    keywords: {
+      ar: 'مستشفى عيادة مركز صحي مستوصف قريب خريطة',
+      en: 'hospital clinic medical centre nearby closest map',
+    },
+  },
+  {
     id: 'vaccination_plan',
     category: 'health',
     agency: 'health',
@@ -54,29 +54,29 @@ export const FAMILY_SERVICES: Service[] = [
     },
   },
   {
-    id: 'schools',
-    category: 'education',
-    agency: 'education',
+    id: 'pharmacies',
+    category: 'health',
+    agency: null,
     access: 'public',
-    route: '/education/schools',
-    icon: 'backpack',
-    name: { ar: 'المدارس', en: 'Schools' },
+    route: '/places/pharmacy',
+    icon: 'local-pharmacy',
+    name: { ar: 'الصيدليات', en: 'Pharmacies' },
     keywords: {
-      ar: 'مدرسة روضة حضانة ابتدائية ثانوية منهاج منهج رسوم تقييم تعليم',
-      en: 'school kindergarten nursery primary secondary curriculum fees rating khda education',
+      ar: 'صيدلية دواء أدوية وصفة علاج أقرب',
+      en: 'pharmacy chemist drugstore medicine prescription nearest',
     },
   },
   {
-    id: 'universities',
-    category: 'education',
-    agency: 'education',
+    id: 'pharmacies_24h',
+    category: 'health',
+    agency: null,
     access: 'public',
-    route: '/education/universities',
-    icon: 'school',
-    name: { ar: 'الجامعات', en: 'Universities' },
+    route: '/places/pharmacy?open24h=true',
+    icon: 'nightlight',
+    name: { ar: 'صيدليات 24 ساعة', en: '24-hour pharmacies' },
     keywords: {
-      ar: 'جامعة كلية معهد دبلوم بكالوريوس ماجستير دكتوراه دراسة تعليم عالي',
-      en: 'university college institute degree diploma bachelor master phd study higher education',
+      ar: 'صيدلية مناوبة ليلية مفتوحة مدار الساعة دواء',
+      en: 'pharmacy chemist night late open duty 24h medicine',
     },
   },
 ];

@@ -1,3 +1,0 @@
-import type { Service } from './service';
-
-export const ACCOUNT_SERVICES: Service[] = [];

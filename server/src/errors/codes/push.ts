@@ -1,1 +1,0 @@
-export const PUSH_ERROR_CODES = { flight_not_found: 422 } as const;
