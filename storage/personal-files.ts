@@ -3,7 +3,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 const EXPORT_DIRECTORY_NAME = 'Export';
 
 /** Expo's modules write receipt PDFs and attached photos to the last three. */
-const PERSONAL_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'ImagePicker', 'ImageManipulator'];
+const PERSONAL_DIRECTORY_NAMES = [
+  EXPORT_DIRECTORY_NAME,
+  'Print',
+  'ImagePicker',
+  'ImageManipulator',
+];
 
 /** Returns the file's URI. The file outlives the share sheet, as an app can read it later. */
 export function writeExportFile(fileName: string, content: string): string {

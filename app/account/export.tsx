@@ -13,7 +13,9 @@ export default function DataExportScreen(): ReactElement {
   return (
     <Screen
       title={t('dataExport.title')}
-      footer={<ActionButton icon="ios-share" label={t('dataExport.submit')} action={exportAction} />}
+      footer={
+        <ActionButton icon="ios-share" label={t('dataExport.submit')} action={exportAction} />
+      }
     >
       <IntroductionCard icon="file-download" message={t('dataExport.introduction')} />
       <PersonalDataRows title={t('dataExport.included')} />

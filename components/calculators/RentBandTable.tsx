@@ -32,7 +32,10 @@ export function RentBandTable({ bands, applicableBand }: RentBandTableProps): Re
         subtitle={isApplicable ? t('calculators.rent.applicableBand') : null}
         tone={isApplicable ? 'primary' : undefined}
         trailing={
-          <Badge label={t('calculators.rent.percent', { percent: band.increasePercent })} tone={isApplicable ? 'primary' : 'neutral'} />
+          <Badge
+            label={t('calculators.rent.percent', { percent: band.increasePercent })}
+            tone={isApplicable ? 'primary' : 'neutral'}
+          />
         }
       />
     );

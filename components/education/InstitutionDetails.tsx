@@ -23,7 +23,10 @@ export function InstitutionDetails({
         value={name[language]}
       />
       <RowGroup>
-        <DetailRow label={t('education.inspectionRating')} value={t(`education.ratings.${rating}`)} />
+        <DetailRow
+          label={t('education.inspectionRating')}
+          value={t(`education.ratings.${rating}`)}
+        />
         <DetailRow
           label={t('education.curriculum')}
           value={t(`education.curricula.${curriculum}`)}

@@ -12,6 +12,11 @@ export function AgencyField(): ReactElement {
     (first, second) => first.label.localeCompare(second.label, language),
   );
   return (
-    <FormSelectField name="agency" rules={{ required: t('feedback.agencyRequired') }} label={t('feedback.agency')} options={options} />
+    <FormSelectField
+      name="agency"
+      rules={{ required: t('feedback.agencyRequired') }}
+      label={t('feedback.agency')}
+      options={options}
+    />
   );
 }

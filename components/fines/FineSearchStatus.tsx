@@ -33,7 +33,13 @@ export function FineSearchStatus({ search }: { search: FineSearch }): ReactEleme
   }
 
   if (!query) {
-    return <StateMessage icon="receipt-long" title={t('fines.introductionTitle')} message={t('fines.introduction')} />;
+    return (
+      <StateMessage
+        icon="receipt-long"
+        title={t('fines.introductionTitle')}
+        message={t('fines.introduction')}
+      />
+    );
   }
   return <QueryView query={query}>{renderResult}</QueryView>;
 }

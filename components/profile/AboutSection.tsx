@@ -11,7 +11,11 @@ export function AboutSection(): ReactElement {
   return (
     <ProfileSection title={t('profile.sections.about')}>
       <ListRow icon="help" title={t('help.title')} onPress={() => router.navigate('/about/help')} />
-<ListRow icon="privacy-tip" title={t('privacy.title')} onPress={() => router.navigate('/about/privacy')} />
+      <ListRow
+        icon="privacy-tip"
+        title={t('privacy.title')}
+        onPress={() => router.navigate('/about/privacy')}
+      />
       <ListRow
         icon="accessibility-new"
         title={t('accessibility.title')}

@@ -29,11 +29,20 @@ export function PersonalDetailsSection({ user }: { user: Schema<'User'> }): Reac
         subtitle={user.mobile ? isolateLeftToRight(user.mobile) : t('profile.notAdded')}
         onPress={() => router.navigate('/account/mobile')}
       />
-{user.isIdentityVerified ? (
-<ListRow icon="badge" title={t('profile.nationalId')} trailing={<Badge tone="success" label={t('profile.verified')} />} />
-) : (
-<ListRow icon="badge" title={t('profile.nationalId')} subtitle={t('identity.verify')} onPress={() => router.navigate('/verify-identity')} />
-)}
+      {user.isIdentityVerified ? (
+        <ListRow
+          icon="badge"
+          title={t('profile.nationalId')}
+          trailing={<Badge tone="success" label={t('profile.verified')} />}
+        />
+      ) : (
+        <ListRow
+          icon="badge"
+          title={t('profile.nationalId')}
+          subtitle={t('identity.verify')}
+          onPress={() => router.navigate('/verify-identity')}
+        />
+      )}
     </ProfileSection>
   );
 }

@@ -16,8 +16,16 @@ export function SecuritySection(): ReactElement {
         title={t('account.devices.title')}
         onPress={() => router.navigate('/account/devices')}
       />
-<ListRow icon="file-download" title={t('dataExport.title')} onPress={() => router.navigate('/account/export')} />
-<ListRow leading={<IconBubble name="delete-forever" tone="danger" />} title={t('accountDeletion.title')} onPress={() => router.navigate('/account/delete')} />
+      <ListRow
+        icon="file-download"
+        title={t('dataExport.title')}
+        onPress={() => router.navigate('/account/export')}
+      />
+      <ListRow
+        leading={<IconBubble name="delete-forever" tone="danger" />}
+        title={t('accountDeletion.title')}
+        onPress={() => router.navigate('/account/delete')}
+      />
     </ProfileSection>
   );
 }

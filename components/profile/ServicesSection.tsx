@@ -8,7 +8,11 @@ export function ServicesSection(): ReactElement {
   const { t } = useLocale();
   return (
     <ProfileSection title={t('profile.sections.services')}>
-<ListRow icon="history" title={t('payments.history.title')} onPress={() => router.navigate('/payments')} />
+      <ListRow
+        icon="history"
+        title={t('payments.history.title')}
+        onPress={() => router.navigate('/payments')}
+      />
       <ListRow
         icon="link"
         title={t('linkedAccounts.title')}

@@ -52,7 +52,11 @@ export function SettingsSection(): ReactElement {
           onChange={(textSize) => preferencesStore.setState({ textSize })}
         />
       </SettingRow>
-<ListRow icon="notifications" title={t('notifications.settings.title')} onPress={() => router.navigate('/settings/notifications')} />
+      <ListRow
+        icon="notifications"
+        title={t('notifications.settings.title')}
+        onPress={() => router.navigate('/settings/notifications')}
+      />
     </ProfileSection>
   );
 }

@@ -19,7 +19,10 @@ export function RateFields({ control, options }: RateFieldsProps): ReactElement 
     kilograms: maximumWeightGrams / GRAMS_PER_KILOGRAM,
   });
 
-  function createOption({ code, name }: Schema<'ShippingLocation'>): { value: string; label: string } {
+  function createOption({ code, name }: Schema<'ShippingLocation'>): {
+    value: string;
+    label: string;
+  } {
     return { value: code, label: name[language] };
   }
 
@@ -33,8 +36,20 @@ export function RateFields({ control, options }: RateFieldsProps): ReactElement 
 
   return (
     <>
-      <FormSelectField control={control} name="origin" rules={{ required: t('shipments.originRequired') }} label={t('shipments.origin')} options={origins.map(createOption)} />
-      <FormSelectField control={control} name="destination" rules={{ required: t('shipments.destinationRequired') }} label={t('shipments.destination')} options={destinations.map(createOption)} />
+      <FormSelectField
+        control={control}
+        name="origin"
+        rules={{ required: t('shipments.originRequired') }}
+        label={t('shipments.origin')}
+        options={origins.map(createOption)}
+      />
+      <FormSelectField
+        control={control}
+        name="destination"
+        rules={{ required: t('shipments.destinationRequired') }}
+        label={t('shipments.destination')}
+        options={destinations.map(createOption)}
+      />
       <FormTextField
         control={control}
         name="weight"

@@ -45,7 +45,9 @@ export function SubmissionDetails({
       <SectionTitle title={t('submissions.content')} />
       <Card className="p-3.5">
         {/* The text can be in either language, whichever the app is in. */}
-<Typography selectable style={{ writingDirection: 'auto' }}>{text}</Typography>
+        <Typography selectable style={{ writingDirection: 'auto' }}>
+          {text}
+        </Typography>
       </Card>
       {children}
       {photoId !== null && <StoredPhoto id={photoId} />}

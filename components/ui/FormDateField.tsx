@@ -84,6 +84,6 @@ export function FormDateField<Values extends FieldValues>({
           </View>
         ))}
       </View>
-      </FieldGroup>
+    </FieldGroup>
   );
 }

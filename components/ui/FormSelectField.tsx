@@ -3,7 +3,10 @@ import { useController, type FieldValues, type UseControllerProps } from 'react-
 import { useLocale } from '@/hooks/use-locale';
 import { SelectField } from './SelectField';
 
-interface FormSelectFieldProps<Values extends FieldValues> extends Pick<UseControllerProps<Values>, 'control' | 'name' | 'rules'> {
+interface FormSelectFieldProps<Values extends FieldValues> extends Pick<
+  UseControllerProps<Values>,
+  'control' | 'name' | 'rules'
+> {
   label: string;
   options: { value: string; label: string }[];
 }

@@ -9,7 +9,11 @@ import type { Schema } from '@/types/api';
 
 const MAX_RESULT_COUNT = 5;
 
-export function AddressSearch({ onSelect }: { onSelect: (address: Schema<'Address'>) => void }): ReactElement {
+export function AddressSearch({
+  onSelect,
+}: {
+  onSelect: (address: Schema<'Address'>) => void;
+}): ReactElement {
   const { t } = useLocale();
   const [text, setText] = useState('');
   const addressesQuery = useAddressSearch(text);
@@ -25,7 +29,12 @@ export function AddressSearch({ onSelect }: { onSelect: (address: Schema<'Addres
       <SearchField label={t('violations.searchAddress')} value={text} onChangeText={setText} />
       {text.trim() !== '' && (
         <AddressSearchView query={addressesQuery}>
-          {(addresses) => <AddressRows addresses={addresses.slice(0, MAX_RESULT_COUNT)} onSelect={selectAddress} />}
+          {(addresses) => (
+            <AddressRows
+              addresses={addresses.slice(0, MAX_RESULT_COUNT)}
+              onSelect={selectAddress}
+            />
+          )}
         </AddressSearchView>
       )}
     </>

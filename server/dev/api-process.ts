@@ -24,7 +24,11 @@ export interface ApiProcess {
 /** Runs the production entry on a free loopback port, against the stack's database and simulator. */
 export async function startApiProcess(
   { config, simulatorUrl }: Pick<DevStack, 'config' | 'simulatorUrl'>,
-  { variables, nodeArguments = ['--import', 'tsx', 'src/server.ts'], onLogLine }: ApiProcessOptions = {},
+  {
+    variables,
+    nodeArguments = ['--import', 'tsx', 'src/server.ts'],
+    onLogLine,
+  }: ApiProcessOptions = {},
 ): Promise<ApiProcess> {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,

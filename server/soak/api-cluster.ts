@@ -36,7 +36,11 @@ export class ApiCluster {
   }
 
   /** Sends a POST when there is a `body`, else a GET. Resolves to null for a 503 or no response. */
-  async sendRequest<Body>(token: string, path: string, body?: object): Promise<ApiResponse<Body> | null> {
+  async sendRequest<Body>(
+    token: string,
+    path: string,
+    body?: object,
+  ): Promise<ApiResponse<Body> | null> {
     const replica = this.replicas[this.requestCount++ % this.replicas.length];
     if (!replica) {
       return null;
@@ -49,7 +53,9 @@ export class ApiCluster {
         headersTimeout: REQUEST_TIMEOUT_MS,
       });
       const responseBody = (await response.body.json()) as Body;
-      return response.statusCode === 503 ? null : { status: response.statusCode, body: responseBody };
+      return response.statusCode === 503
+        ? null
+        : { status: response.statusCode, body: responseBody };
     } catch {
       return null;
     }

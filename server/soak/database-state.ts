@@ -11,7 +11,11 @@ async function listPendingPaymentIds(database: Database): Promise<string[]> {
 }
 
 /** Each snapshot is one consistent read, so its payments were all pending at the same instant. */
-export async function watchPendingPayments(database: Database, isRunning: () => boolean, onSnapshot: (paymentIds: string[]) => void): Promise<void> {
+export async function watchPendingPayments(
+  database: Database,
+  isRunning: () => boolean,
+  onSnapshot: (paymentIds: string[]) => void,
+): Promise<void> {
   while (isRunning()) {
     onSnapshot(await listPendingPaymentIds(database));
     await setTimeout(SNAPSHOT_INTERVAL_MS);

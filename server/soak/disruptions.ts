@@ -45,7 +45,10 @@ export class Disruptions {
       const delayMs = getSeededInteger(`${seed}:delay`, 0, MAX_DELAY_MS);
       faults.set('payments', { mode, delayMs });
       faults.set(getSeededItem(`${seed}:agency`, PAID_AGENCIES), { mode: agencyMode, delayMs });
-      await this.waitForCharges(getSeededInteger(seed, 1, MAX_CHARGES_PER_FAULT), AbortSignal.timeout(MAX_FAULT_DURATION_MS));
+      await this.waitForCharges(
+        getSeededInteger(seed, 1, MAX_CHARGES_PER_FAULT),
+        AbortSignal.timeout(MAX_FAULT_DURATION_MS),
+      );
       faults.clear();
       this.faultCount++;
     }
@@ -63,7 +66,11 @@ export class Disruptions {
   /** Resolves to false if the run ends before `chargeCount` more charges reach the simulator. */
   private async waitForCharges(chargeCount: number, timeout?: AbortSignal): Promise<boolean> {
     const targetCount = this.simulator.getCallCount(chargePayment) + chargeCount;
-    while (this.isRunning() && !timeout?.aborted && this.simulator.getCallCount(chargePayment) < targetCount) {
+    while (
+      this.isRunning() &&
+      !timeout?.aborted &&
+      this.simulator.getCallCount(chargePayment) < targetCount
+    ) {
       await setTimeout(POLL_INTERVAL_MS);
     }
     return this.isRunning();

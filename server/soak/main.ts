@@ -25,11 +25,18 @@ async function runSoakCommand(): Promise<void> {
   setTimeout(abortRun, TIMEOUT_MS, `the timeout of ${TIMEOUT_MS} ms`).unref();
 
   console.log(`Making ${paymentCount} payments with seed ${seed}`);
-  const { violations, ...figures } = await runSoak({ seed, paymentCount, chargesPerKill: CHARGES_PER_KILL, signal: controller.signal });
+  const { violations, ...figures } = await runSoak({
+    seed,
+    paymentCount,
+    chargesPerKill: CHARGES_PER_KILL,
+    signal: controller.signal,
+  });
 
   console.log({ ...figures, durationSeconds: Math.round(performance.now() / SECOND_MS) });
   for (const [rule, subjects] of Object.entries(violations)) {
-    console.log([`${rule}: ${subjects.length}`, ...subjects.slice(0, MAX_PRINTED_VIOLATIONS)].join('\n  '));
+    console.log(
+      [`${rule}: ${subjects.length}`, ...subjects.slice(0, MAX_PRINTED_VIOLATIONS)].join('\n  '),
+    );
   }
   process.exitCode = Object.values(violations).flat().length > 0 ? 1 : 0;
 }

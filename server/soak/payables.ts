@@ -37,7 +37,12 @@ function createQuotedPayable(requestQuote: (user: SoakUser) => Promise<Quote>): 
   return { maxChargeCount: 1, prepareItem: (user) => requestQuote(user).then(createQuoteItem) };
 }
 
-function createBill(simulator: Simulator, seed: string, provider: Provider, partCount: number): Payable {
+function createBill(
+  simulator: Simulator,
+  seed: string,
+  provider: Provider,
+  partCount: number,
+): Payable {
   const amountFils = getSeededInteger(`${seed}:amount`, 100, 100_000);
   const bill = { amountDueFils: partCount * amountFils, dueDate: simulator.getToday() };
   const accountNumber = createProviderAccount(simulator, provider, [bill]);

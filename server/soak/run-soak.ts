@@ -3,7 +3,11 @@ import type { CardCharge } from '../dev/simulator/payments/routes.js';
 import { createTemporaryStack, type DevStack } from '../dev/stack.js';
 import { groupBy } from '../src/utils/group-by.js';
 import { ApiCluster } from './api-cluster.js';
-import { watchPendingPayments, readDatabaseState, waitForReconciliation } from './database-state.js';
+import {
+  watchPendingPayments,
+  readDatabaseState,
+  waitForReconciliation,
+} from './database-state.js';
 import { Disruptions, FAULT_MODES, MAX_DELAY_MS } from './disruptions.js';
 import { findViolations } from './violations.js';
 import { Workload } from './workload.js';
@@ -87,7 +91,14 @@ async function runWorkload(
     },
     paymentsByStatus: countBy(state.payments, (payment) => payment.status),
     itemsByKind: countBy(state.items, (item) => item.kind),
-    violations: findViolations({ ...state, charges, debts, reportedResults, pendingSnapshots, errorLogLines }),
+    violations: findViolations({
+      ...state,
+      charges,
+      debts,
+      reportedResults,
+      pendingSnapshots,
+      errorLogLines,
+    }),
   };
 }
 

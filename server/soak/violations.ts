@@ -43,8 +43,12 @@ function findDoubleCharges({ charges, debts, pendingSnapshots }: Observations): 
   const paidIds = getPaidIds(charges);
   const overchargedDebts = debts.filter(({ paymentIds, maxChargeCount }) => {
     const chargedIds = [...paymentIds].filter((id) => paidIds.has(id));
-    const hasOverlap = (snapshot: string[]): boolean => chargedIds.filter((id) => snapshot.includes(id)).length > 1;
-    return chargedIds.length > maxChargeCount || (chargedIds.length > 1 && pendingSnapshots.some(hasOverlap));
+    const hasOverlap = (snapshot: string[]): boolean =>
+      chargedIds.filter((id) => snapshot.includes(id)).length > 1;
+    return (
+      chargedIds.length > maxChargeCount ||
+      (chargedIds.length > 1 && pendingSnapshots.some(hasOverlap))
+    );
   });
   const repeatedIds = [...groupBy(charges, (charge) => charge.paymentId)]
     .filter(([, paymentCharges]) => paymentCharges.length > 1)
@@ -79,7 +83,9 @@ export function findViolations(observations: Observations): Record<string, strin
 
   return {
     double_charge: findDoubleCharges(observations),
-    charge_without_receipt_or_refund: charges.filter((charge) => !isRecorded(charge)).map((charge) => charge.paymentId),
+    charge_without_receipt_or_refund: charges
+      .filter((charge) => !isRecorded(charge))
+      .map((charge) => charge.paymentId),
     receipt_or_refund_without_charge: payments
       .filter(({ id, status }) => ['succeeded', 'refunded'].includes(status) && !chargeById.has(id))
       .map((payment) => payment.id),
@@ -87,7 +93,10 @@ export function findViolations(observations: Observations): Record<string, strin
     unreleased_lock: locks.map((lock) => lock.paymentId),
     wrong_bill_balance: findWrongBalances(observations),
     changed_final_status: reportedResults
-      .filter(({ paymentId, status }) => status !== 'pending' && paymentById.get(paymentId)?.status !== status)
+      .filter(
+        ({ paymentId, status }) =>
+          status !== 'pending' && paymentById.get(paymentId)?.status !== status,
+      )
       .map((result) => result.paymentId),
     server_error: errorLogLines,
   };

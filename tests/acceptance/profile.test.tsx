@@ -8,7 +8,13 @@ import { emitAppStates } from '../support/app-state';
 import { mockFiles } from '../support/native-mocks/file-system';
 import { mockScreenLock } from '../support/native-mocks/local-authentication';
 import { interceptRequests, setOnline } from '../support/network';
-import { fillField, pressButton, pressControl, signInOnScreen, signOutOnScreen } from '../support/user-actions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  signInOnScreen,
+  signOutOnScreen,
+} from '../support/user-actions';
 
 function getUser(user) {
   return backend.callApi(user, 'GET', '/me');

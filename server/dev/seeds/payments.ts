@@ -9,7 +9,13 @@ import { getTestUserId, type Seed } from '../seed-test-logins.js';
 import { TEST_CARD_NUMBERS } from '../test-cards.js';
 import { TEST_LOGINS, type TestLogin } from '../test-logins.js';
 
-type PastPayment = [login: TestLogin, ageDays: number, agency: AgencyId, amountFils: number, cardNumber?: string];
+type PastPayment = [
+  login: TestLogin,
+  ageDays: number,
+  agency: AgencyId,
+  amountFils: number,
+  cardNumber?: string,
+];
 
 const { resident, national, businessOwner } = TEST_LOGINS;
 

@@ -15,7 +15,12 @@ it('finds no violation in a short seeded run', { timeout: 2 * RUN_TIMEOUT_MS }, 
 
 describe('findViolations', () => {
   const createCharge = (paymentId: string) => ({ paymentId, status: 'succeeded', totalFils: 100 });
-  const createPayment = (id: string, status = 'succeeded') => ({ id, status, totalFils: 100, receiptNumber: status === 'succeeded' ? `LW-${id}` : null });
+  const createPayment = (id: string, status = 'succeeded') => ({
+    id,
+    status,
+    totalFils: 100,
+    receiptNumber: status === 'succeeded' ? `LW-${id}` : null,
+  });
 
   const charges = [createCharge('a'), createCharge('b')];
   const payments = [createPayment('a'), createPayment('b')];

@@ -2,14 +2,24 @@ import type { Selectable } from 'kysely';
 import type { VerificationCodes } from '../../database/tables.generated.js';
 import { ApiError } from '../../errors/api-error.js';
 import { computeHmac } from '../../utils/hmac.js';
-import { addMilliseconds, getSecondsUntil, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/time.js';
+import {
+  addMilliseconds,
+  getSecondsUntil,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../utils/time.js';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const RESEND_DELAY_MS = 30 * SECOND_MS;
 const LOCK_DURATION_MS = 15 * MINUTE_MS;
 const MAX_FAILED_ATTEMPTS = 5;
 
-export const IDENTIFIER_RATE_LIMIT = { name: 'code_per_identifier', maxCount: 10, windowMs: HOUR_MS };
+export const IDENTIFIER_RATE_LIMIT = {
+  name: 'code_per_identifier',
+  maxCount: 10,
+  windowMs: HOUR_MS,
+};
 
 /** What a code may be used for. Every purpose but sign-in also binds it to one user. */
 export type CodeScope =
@@ -18,7 +28,11 @@ export type CodeScope =
 type FailedAttempts = Pick<Selectable<VerificationCodes>, 'failedAttemptCount' | 'lastFailedAt'>;
 
 /** The key of the one row that holds an identifier's code and failed attempts for `purpose`. */
-export function hashCodeKey(secret: string, purpose: CodeScope['purpose'], identifier: string): Buffer {
+export function hashCodeKey(
+  secret: string,
+  purpose: CodeScope['purpose'],
+  identifier: string,
+): Buffer {
   return computeHmac(secret, 'code_key', purpose, identifier);
 }
 

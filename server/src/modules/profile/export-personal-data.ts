@@ -33,7 +33,10 @@ function omitSecretColumns(row: object): object {
 }
 
 /** Reads one table at a time, so that an export occupies one pooled connection. */
-async function listPersonalRows(database: Database, userId: string): Promise<DataExport['records']> {
+async function listPersonalRows(
+  database: Database,
+  userId: string,
+): Promise<DataExport['records']> {
   const children = database.selectFrom('children').where('userId', '=', userId);
   const payments = database.selectFrom('payments').where('userId', '=', userId);
   const pushTokens = database.selectFrom('pushTokens').where('userId', '=', userId);
@@ -45,7 +48,9 @@ async function listPersonalRows(database: Database, userId: string): Promise<Dat
     doses: await children.innerJoin('doses', 'childId', 'children.id').selectAll('doses').execute(),
     fines: await vehicles
       .innerJoin('fines', (join) =>
-        join.onRef('fines.emirate', '=', 'vehicles.emirate').onRef('fines.plate', '=', 'vehicles.plate'),
+        join
+          .onRef('fines.emirate', '=', 'vehicles.emirate')
+          .onRef('fines.plate', '=', 'vehicles.plate'),
       )
       .selectAll('fines')
       .execute(),
@@ -66,12 +71,22 @@ async function listPersonalRows(database: Database, userId: string): Promise<Dat
     pushMessages: await pushTokens
       .innerJoin('pushMessages', 'pushMessages.token', 'pushTokens.token')
       // The queue can still hold messages of the phone's previous user.
-      .where(({ eb, ref }) => eb('pushMessages.sessionId', 'is', null).or('pushMessages.sessionId', '=', ref('pushTokens.sessionId')))
+      .where(({ eb, ref }) =>
+        eb('pushMessages.sessionId', 'is', null).or(
+          'pushMessages.sessionId',
+          '=',
+          ref('pushTokens.sessionId'),
+        ),
+      )
       .selectAll('pushMessages')
       .execute(),
   };
   for (const table of USER_TABLES) {
-    rowsByTable[table] = await database.selectFrom(table).selectAll().where('userId', '=', userId).execute();
+    rowsByTable[table] = await database
+      .selectFrom(table)
+      .selectAll()
+      .where('userId', '=', userId)
+      .execute();
   }
   return rowsByTable;
 }

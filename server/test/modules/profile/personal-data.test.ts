@@ -19,12 +19,7 @@ const server = await startTestServer();
 const { database } = server;
 
 // Any table that these lists omit counts as personal, so a new table is tested by default.
-const NON_PERSONAL_TABLES = [
-  'debtLocks',
-  'gatewayEventCursor',
-  'places',
-  'publicDataVersions',
-];
+const NON_PERSONAL_TABLES = ['debtLocks', 'gatewayEventCursor', 'places', 'publicDataVersions'];
 /** These hold credentials and counters under HMAC keys, and are not exported. */
 const CREDENTIAL_TABLES = ['rateLimits', 'verificationCodes'];
 
@@ -91,7 +86,10 @@ describe('after every test login has exported its data and deleted its account',
   });
 
   it('has exported each personal row once', () => {
-    const rowCounts = Object.entries(exportedRowsByTable).map(([table, rows]) => [table, rows.length]);
+    const rowCounts = Object.entries(exportedRowsByTable).map(([table, rows]) => [
+      table,
+      rows.length,
+    ]);
 
     expect(Object.fromEntries(rowCounts)).toEqual(storedRowCounts);
   });
@@ -101,7 +99,9 @@ describe('after every test login has exported its data and deleted its account',
   });
 
   it('keeps every receipt and no other personal row', async () => {
-    const remainingCounts = Object.entries(await countPersonalRows()).filter(([, count]) => count > 0);
+    const remainingCounts = Object.entries(await countPersonalRows()).filter(
+      ([, count]) => count > 0,
+    );
 
     const { payments, paymentItems } = storedRowCounts;
     expect(Object.fromEntries(remainingCounts)).toEqual({ payments, paymentItems });
@@ -150,7 +150,12 @@ describe('DELETE /me', () => {
     let deletion: ReturnType<TestUser['delete']>;
     vi.spyOn(paymentHandlers, 'applyItems').mockImplementationOnce(async (scope, items) => {
       deletion = user.delete('/me');
-      const unlockedUser = database.selectFrom('users').select('id').where('id', '=', user.id).forUpdate().skipLocked();
+      const unlockedUser = database
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', user.id)
+        .forUpdate()
+        .skipLocked();
       await expect.poll(() => unlockedUser.execute(), { timeout: 10_000 }).toEqual([]);
       await paymentHandlers.applyItems(scope, items);
     });
