@@ -73,10 +73,12 @@ async function captureScene(
   });
   page.on('pageerror', (error) => reportFailure(scene, error));
   const loadingIndicator = page.getByLabel(t('common.loading')).filter({ visible: true }).first();
+  const context = { page, backend, t, language };
   try {
+    await scene.prepare?.(context);
     await page.goto(PREVIEW_URL + scene.route, { waitUntil: 'networkidle' });
     await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
-    await scene.interact?.({ page, backend, t, language });
+    await scene.interact?.(context);
     await loadingIndicator.waitFor({ state: 'hidden' });
     await page.waitForTimeout(RENDER_DELAY_MS);
     const lightImage = await page.screenshot();

@@ -14,6 +14,8 @@ export interface Scene {
   /** A test login's email address, or a function that prepares a user. Omit it for a guest. */
   user?: string | ((backend: TemporaryBackend) => Promise<BackendUser | null>);
   preferences?: object;
+  /** Runs before the screen opens. */
+  prepare?: (context: SceneContext) => Promise<unknown>;
   /** Brings the opened screen into the state to capture. */
   interact?: (context: SceneContext) => Promise<void>;
 }

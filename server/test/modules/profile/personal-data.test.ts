@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { seedTestLogins } from '../../../dev/seed-test-logins.js';
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
 import { findPayment } from '../../../src/modules/payments/repository.js';
+import { AGENCY_IDS } from '../../../src/schemas/agencies.js';
 import {
   createBillItem,
   createLinkedBill,
@@ -22,6 +23,8 @@ const { database } = server;
 const NON_PERSONAL_TABLES = ['debtLocks', 'gatewayEventCursor', 'places', 'publicDataVersions'];
 /** These hold credentials and counters under HMAC keys, and are not exported. */
 const CREDENTIAL_TABLES = ['rateLimits', 'verificationCodes'];
+/** Reading these stores the agency's records. */
+const IDENTITY_RECORD_ROUTES = ['/visas', '/tenancy-contracts', '/licences'];
 
 /** The columns whose values identify a person, or one of their records. */
 const IDENTIFYING_COLUMN_PATTERN =
@@ -45,6 +48,7 @@ async function createUnseededRecords(user: TestUser) {
   await user.put(`${phone.url}/flights/EK1`);
   await user.put('/notification-settings/bill', { isPushEnabled: false });
   await user.post('/me/contact/code', { identifier: createUniqueEmail() });
+  await user.post('/tracked-visa-applications', { number: '201/2026/3456789' });
   await uploadPhoto(server, user);
 
   const [{ plate }] = (await user.get('/vehicles')).body.items;
@@ -68,6 +72,9 @@ describe('after every test login has exported its data and deleted its account',
       Object.values(TEST_LOGINS).map(({ email }) => server.signIn(email)),
     );
     await createUnseededRecords(users[0]);
+    for (const route of IDENTITY_RECORD_ROUTES) {
+      await Promise.all(users.map((user) => user.get(route)));
+    }
     storedRowCounts = await countPersonalRows();
 
     for (const user of users) {
@@ -110,6 +117,8 @@ describe('after every test login has exported its data and deleted its account',
   it("keeps none of the users' values in any table", async () => {
     const escapedValues = listExportedFields()
       .filter(([column, value]) => IDENTIFYING_COLUMN_PATTERN.test(column) && value)
+      // A donation's refId is the foundation's agency id.
+      .filter(([, value]) => !AGENCY_IDS.includes(value))
       .map(([, value]) => value.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
 
     expect(await searchDatabase(database, new RegExp(escapedValues.join('|')))).toEqual([]);
