@@ -1,58 +1,74 @@
-import path from 'node:path';
+// Expo compiles this file alone; tsx compiles the files that it imports.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { version } from './package.json';
+import { BASE_CONFIG } from './config/base-config';
+import { IOS_PRIVACY_MANIFEST } from './config/ios-privacy-manifest';
+import { ENGLISH_TEXTS, NATIVE_LOCALES } from './config/system-texts';
 
-const BRAND_COLOR = '#F2A541';
-const APPLICATION_ID = 'app.liwan.city';
-
-// Paths are absolute because the dev project in dev/ extends this configuration.
-function getAssetPath(relativePath: string): string {
-  return path.join(__dirname, 'assets', relativePath);
-}
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
-  name: 'Liwan',
-  slug: 'liwan',
-  scheme: 'liwan',
-  version,
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: getAssetPath('images/icon.png'),
+  ...BASE_CONFIG,
+  locales: NATIVE_LOCALES,
   ios: {
-    bundleIdentifier: APPLICATION_ID,
-    config: { googleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY, usesNonExemptEncryption: false },
+    ...BASE_CONFIG.ios,
+    buildNumber: BUILD_NUMBER,
+    appStoreUrl: process.env.APP_STORE_URL,
+    config: { googleMapsApiKey: GOOGLE_MAPS_API_KEY, usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: ['tel'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+    },
+    privacyManifests: IOS_PRIVACY_MANIFEST,
   },
   android: {
-    package: APPLICATION_ID,
+    ...BASE_CONFIG.android,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: getAssetPath('images/adaptive-icon.png'),
-      monochromeImage: getAssetPath('images/adaptive-icon.png'),
-      backgroundColor: BRAND_COLOR,
-    },
-    config: { googleMaps: { apiKey: process.env.GOOGLE_MAPS_API_KEY } },
+    config: { googleMaps: { apiKey: GOOGLE_MAPS_API_KEY } },
+    // Without it, Android can deliver a prayer or parking reminder an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
   },
   plugins: [
-    ['expo-router', { sitemap: false }],
-    'expo-font',
-    'expo-secure-store',
-    // The app's language setting alone decides the layout direction.
-    ['expo-localization', { supportsRTL: false }],
+    ...BASE_CONFIG.plugins,
+    './config/with-required-settings.ts',
+    './config/with-android-privacy.ts',
+    'expo-background-task',
     [
-      'expo-splash-screen',
+      'expo-calendar',
       {
-        image: getAssetPath('images/splash-icon.png'),
-        imageWidth: 120,
-        backgroundColor: BRAND_COLOR,
+        calendarPermission: ENGLISH_TEXTS.calendar,
+        // Never requested, but the module raises a fatal error at launch without this text.
+        remindersPermission: ENGLISH_TEXTS.reminders,
       },
     ],
     [
-      'expo-notifications',
-      { icon: getAssetPath('images/notification-icon.png'), color: BRAND_COLOR },
+      'expo-image-picker',
+      {
+        cameraPermission: ENGLISH_TEXTS.camera,
+        photosPermission: ENGLISH_TEXTS.photos,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission: ENGLISH_TEXTS.faceId }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: ENGLISH_TEXTS.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
     ],
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
 };
 
 export default config;

@@ -1,14 +1,13 @@
-import path from 'node:path';
-import { getConfig, type ExpoConfig } from 'expo/config';
-
-const repositoryRoot = path.join(__dirname, '..');
-const { exp: productionConfig } = getConfig(repositoryRoot, { isPublicConfig: true });
+// Expo compiles this file alone; tsx compiles the files that it imports.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { BASE_CONFIG } from '../config/base-config';
 
 const config: ExpoConfig = {
-  ...productionConfig,
+  ...BASE_CONFIG,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: productionConfig.icon },
-  experiments: { ...productionConfig.experiments, typedRoutes: false },
+  web: { output: 'single', favicon: BASE_CONFIG.icon },
+  experiments: { ...BASE_CONFIG.experiments, typedRoutes: false },
 };
 
 export default config;
