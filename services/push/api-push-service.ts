@@ -4,6 +4,7 @@ import { pushStore } from '@/stores/push-store';
 import { sessionStore } from '@/stores/session-store';
 import { serializeCalls } from '@/utils/serialize-calls';
 import { getResponseBody, type ApiClient } from '../api-client';
+import { fetchWithoutTimers } from './fetch-without-timers';
 import type { PushMessage, PushMessageHandler, PushService } from './push-service';
 import { getPushToken } from './push-token';
 import { showSystemNotification } from './system-notification';
@@ -15,6 +16,7 @@ async function pollQueue(client: ApiClient): Promise<PushMessage[]> {
     client.POST('/push/{token}/poll', {
       params: { path: { token: getPushToken() } },
       body: { acknowledgedIds: pushStore.getState().receivedIds },
+      fetch: fetchWithoutTimers,
     }),
   );
   // The response can hold personal messages of a session that has ended since.

@@ -1,8 +1,12 @@
 const mockTasks = { defined: new Map(), registeredNames: new Set<string>() };
 
-/** Runs each registered task once, as the system would. */
-export function runBackgroundTasks() {
-  return Promise.all([...mockTasks.registeredNames].map((name) => mockTasks.defined.get(name)()));
+/** Runs each registered task once, as Android would: `fetch` is unusable, since timers are paused. */
+export async function runBackgroundTasks() {
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new Error('Timers are paused'));
+  await Promise.all([...mockTasks.registeredNames].map((name) => mockTasks.defined.get(name)()));
+  fetchSpy.mockRestore();
 }
 
 jest.mock('expo-task-manager', () => ({
