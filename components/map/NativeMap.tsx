@@ -1,9 +1,10 @@
 import { isRunningInExpoGo } from 'expo';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, {
   PROVIDER_DEFAULT,
   PROVIDER_GOOGLE,
+  type LatLng,
   type MapStyleElement,
 } from 'react-native-maps';
 import type { Palette } from '@/constants/theme';
@@ -46,6 +47,14 @@ export function NativeMap({
     }
   }, [isReady, latitude, longitude, latitudeDelta, longitudeDelta]);
 
+  // Under the New Architecture, the iOS map loses a marker that is inserted before another, and
+  // can then crash. Any change therefore replaces every marker, so that each one is appended.
+  const markersKey = pins.map(({ id, icon, isSelected }) => `${id}:${icon}:${isSelected}`).join();
+
+  function reportMapPress(coordinate: LatLng): void {
+    onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
+
   return (
     <MapView
       ref={mapRef}
@@ -58,17 +67,15 @@ export function NativeMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
+      onPress={({ nativeEvent }) => reportMapPress(nativeEvent.coordinate)}
+      // Google's map reports a tap on a place's label as this event instead.
+      onPoiClick={({ nativeEvent }) => reportMapPress(nativeEvent.coordinate)}
     >
-      {pins.map((pin) => (
-        <NativeMarker
-          key={`${pin.id}:${pin.icon}:${pin.isSelected}`}
-          pin={pin}
-          onPress={() => onPinPress?.(pin.id)}
-        />
-      ))}
+      <Fragment key={markersKey}>
+        {pins.map((pin) => (
+          <NativeMarker key={pin.id} pin={pin} onPress={() => onPinPress?.(pin.id)} />
+        ))}
+      </Fragment>
     </MapView>
   );
 }

@@ -10,7 +10,7 @@ import { PIN_SIZE, PinMarker } from './PinMarker';
 // that size through a shadow node that the New Architecture does not use.
 const MARKER_SIZE = Platform.OS === 'android' ? 100 / PixelRatio.get() : PIN_SIZE;
 
-/** Draws `pin` once. To change its look, change this element's key. */
+/** Draws `pin` once. To change its look, mount it again. */
 export function NativeMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): ReactElement {
   const { tw } = useTheme();
   // While it tracks view changes, a marker redraws its bitmap continuously.
