@@ -18,9 +18,9 @@ export function PlaceListTitle({ title, open24hToggle }: PlaceListTitleProps): R
   const isNarrow = useIsNarrowLayout();
   const toggle = open24hToggle && (
     <View style={tw('flex-row items-center justify-between gap-3')}>
-      <Typography aria-hidden className="shrink">
-        {t('places.open24h')}
-      </Typography>
+      <View aria-hidden style={tw('shrink')}>
+        <Typography>{t('places.open24h')}</Typography>
+      </View>
       <Toggle label={t('places.open24h')} {...open24hToggle} />
     </View>
   );

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { useTheme } from '@/hooks/use-theme';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollArea } from './ScrollArea';
@@ -29,9 +30,7 @@ export function Screen({
   const { top, contentBottom } = useScreenInsets();
 
   return (
-    <KeyboardAvoidingView
-      // Android draws edge to edge, so it does not resize the window for the keyboard either.
-      behavior="padding"
+    <KeyboardAvoidingArea
       keyboardVerticalOffset={footer ? SCREEN_MARGIN - contentBottom : 0}
       style={[tw('flex-1 bg-background'), { paddingTop: top }]}
     >
@@ -50,6 +49,6 @@ export function Screen({
         )}
         {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }

@@ -45,7 +45,8 @@ export function SelectField<Value extends string>({
       prompt={frameProps.label}
       selectedValue={value}
       onValueChange={(selectedValue) => onChange(selectedValue)}
-      style={tw(!hasWheel && 'absolute inset-0 opacity-0')}
+      // TalkBack skips a view whose opacity is 0.
+      style={!hasWheel && [tw('absolute inset-0'), { opacity: 0.01 }]}
       itemStyle={{ fontFamily, color: colors.text }}
     >
       {options.map((option) => (
@@ -57,9 +58,9 @@ export function SelectField<Value extends string>({
   return (
     <View>
       <FieldFrame {...frameProps} isFocused={isWheelOpen}>
-        <Typography aria-hidden color={value === '' ? 'textMuted' : 'text'} className="flex-1 py-2">
-          {selectedLabel}
-        </Typography>
+        <View aria-hidden style={tw('flex-1 py-2')}>
+          <Typography color={value === '' ? 'textMuted' : 'text'}>{selectedLabel}</Typography>
+        </View>
         <Icon name={isWheelOpen ? 'expand-less' : 'expand-more'} color="textMuted" />
         {hasWheel ? (
           <Touchable

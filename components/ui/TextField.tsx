@@ -62,6 +62,8 @@ export function TextField({
         maxFontSizeMultiplier={2}
         autoCorrect={!isLeftToRight}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        // iOS scrolls a multiline field above the keyboard only if the field itself cannot scroll.
+        scrollEnabled={!inputProps.multiline}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
