@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { lazy, type ReactElement } from 'react';
+import { LogBox } from 'react-native';
 import { AppRoot } from '@/components/root/AppRoot';
 import { createDependencies } from '@/services/create-dependencies';
 import { createApiPushService } from '@/services/push/api-push-service';
@@ -13,6 +14,9 @@ import { BrowserMap } from './browser/BrowserMap';
 import { addMissingTextInputState } from './browser/text-input-state';
 import { browserTokenStorage } from './browser/token-storage';
 import { createFakePushService } from './fake-push-service';
+
+// Expo Go logs this on import of expo-notifications. The app uses only local notifications.
+LogBox.ignoreLogs([/expo-notifications.*Expo Go/s]);
 
 const isBrowser = process.env.EXPO_OS === 'web';
 

@@ -20,6 +20,18 @@ async function launchApp(launch: () => Promise<unknown>, failureMessage: string)
   }
 }
 
+async function openDialer(phoneNumber: string): Promise<void> {
+  const url = `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
+  try {
+    await Linking.openURL(url);
+  } catch (error) {
+    // iOS also rejects when the user cancels its confirmation of the call.
+    if (!(await Linking.canOpenURL(url))) {
+      throw error;
+    }
+  }
+}
+
 function getDirectionsUrl({ lat, lng }: Coordinates): string {
   return Platform.OS === 'ios'
     ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=d`
@@ -38,8 +50,7 @@ export function useExternalApps(): ExternalApps {
   const { t } = useLocale();
   return {
     dialNumber: (phoneNumber) => {
-      const url = `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
-      void launchApp(() => Linking.openURL(url), t('common.callUnavailable', { phoneNumber }));
+      void launchApp(() => openDialer(phoneNumber), t('common.callUnavailable', { phoneNumber }));
     },
     openDirections: (destination) => {
       const url = getDirectionsUrl(destination);

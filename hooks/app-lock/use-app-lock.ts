@@ -21,7 +21,11 @@ export function useAppLock(): AppLock {
   const { t } = useLocale();
   const isSignedIn = useIsSignedIn();
   const isEnabled = useStore(appLockStore, (state) => state.isEnabled) && isSignedIn;
-  const [lockState, setLockState] = useState({ ...UNLOCKED_STATE, isLocked: isEnabled });
+  const [lockState, setLockState] = useState(() => ({
+    isLocked: isEnabled,
+    // iOS also mounts the app when it launches it for a background task.
+    isInactive: isEnabled && AppState.currentState === 'background',
+  }));
 
   if (!isEnabled && (lockState.isLocked || lockState.isInactive)) {
     setLockState(UNLOCKED_STATE);
@@ -46,7 +50,7 @@ export function useAppLock(): AppLock {
   async function unlockApp(): Promise<void> {
     const result = await authenticateDeviceOwner(t);
     if (result === 'succeeded') {
-      setLockState((state) => ({ ...state, isLocked: false }));
+      setLockState(UNLOCKED_STATE);
     } else if (result === 'not_enrolled') {
       // Removing the phone's passcode required that passcode, and nothing could unlock the app now.
       appLockStore.setState({ isEnabled: false });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchApp } from '../support/app';
 import { interceptRequests, setOnline } from '../support/network';
@@ -21,11 +21,22 @@ it.each([
 
 it('shows the number when the device cannot make calls', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No dialer'));
+  jest.mocked(Linking.canOpenURL).mockResolvedValueOnce(false);
   await launchApp({ route: '/emergency' });
 
   await pressButton('Call Police, 999');
 
   expect(await screen.findByText(/Dial 999 from a phone/)).toBeVisible();
+});
+
+it('shows no error when the user cancels the call', async () => {
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL: tel:999'));
+  await launchApp({ route: '/emergency' });
+
+  await pressButton('Call Police, 999');
+  await waitFor(() => expect(Linking.canOpenURL).toHaveBeenCalled());
+
+  expect(screen.queryByText(/Dial 999 from a phone/)).toBeNull();
 });
 
 it('dials from the error boundary', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { shareAsync } from 'expo-sharing';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 import { PALETTES } from '@/constants/theme';
 import { backend, launchApp, readDeviceStorage, restartApp, waitUntilCached } from '../support/app';
 import { emitAppStates } from '../support/app-state';
@@ -225,6 +225,19 @@ describe('app lock', () => {
     jest.mocked(authenticateAsync).mockClear();
 
     await emitAppStates('background', 'active', 'inactive', 'active');
+
+    expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('prompts only in the foreground after a background launch', async () => {
+    await launchWithAppLock();
+    jest.mocked(authenticateAsync).mockClear();
+    AppState.currentState = 'background';
+    await restartApp();
+    AppState.currentState = 'active';
+    expect(authenticateAsync).not.toHaveBeenCalled();
+
+    await emitAppStates('active');
 
     expect(authenticateAsync).toHaveBeenCalledTimes(1);
   });
