@@ -30,6 +30,38 @@ const RESTRICTED_PACKAGES = [
   },
 ];
 
+const UNAVAILABLE_ON_PHONE = 'Node has this API, but Hermes lacks it or differs by platform.';
+
+/** `lib` in tsconfig.json excludes the newer language features that Hermes lacks, such as toSorted. */
+const PHONE_RUNTIME_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'document', 'localStorage', 'window'].map((name) => ({
+      name,
+      message: UNAVAILABLE_ON_PHONE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { object: 'AbortSignal' },
+      { object: 'Intl', allowProperties: ['Collator'] },
+      { object: 'Response', property: 'json' },
+      { property: 'throwIfAborted' },
+      { property: 'toLocaleString' },
+      { property: 'toLocaleDateString' },
+      { property: 'toLocaleTimeString' },
+    ].map((restriction) => ({ ...restriction, message: UNAVAILABLE_ON_PHONE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'JSXOpeningElement[name.name="Typography"] > JSXAttribute[name.name="aria-hidden"]',
+      message: 'Text ignores aria-hidden on a phone. Set it on a View around the text.',
+    },
+  ],
+};
+
 function restrictImports(files, forbiddenPatterns) {
   const patterns = [
     { group: forbiddenPatterns, message: 'See the layers in docs/architecture.md.' },
@@ -71,6 +103,7 @@ module.exports = defineConfig([
   },
   ...LAYERS.slice(1).map((layer) => restrictImports([`${layer}/**`], listLayersAbove(layer))),
   restrictImports(['components/ui/**'], [...listLayersAbove('components'), '@/components/*']),
+  { files: LAYERS.slice(1).map((layer) => `${layer}/**`), rules: PHONE_RUNTIME_RULES },
   { files: ['components/ui/Typography.tsx'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

@@ -1,6 +1,7 @@
 import type { Language, Schema } from '@/types/api';
 import type { Coordinates, MapRegion } from '@/types/map';
 import { createMapRegion, getDistanceMeters } from './coordinates';
+import { sortByText } from './sort-by-text';
 
 const FRAMED_PLACE_COUNT = 4;
 /** A map that included a user farther away than this would draw the pins on top of each other. */
@@ -18,9 +19,8 @@ export function sortPlaces(
   language: Language,
 ): ListedPlace[] {
   if (!position) {
-    return places
-      .map((place) => ({ ...place, distanceMeters: null }))
-      .sort((first, second) => first.name[language].localeCompare(second.name[language], language));
+    const listedPlaces = places.map((place) => ({ ...place, distanceMeters: null }));
+    return sortByText(listedPlaces, (place) => place.name[language], language);
   }
   return places
     .map((place) => ({ ...place, distanceMeters: getDistanceMeters(position, place) }))

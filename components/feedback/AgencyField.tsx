@@ -3,20 +3,19 @@ import { FormSelectField } from '@/components/ui/FormSelectField';
 import { AGENCY_ICONS } from '@/constants/agencies';
 import { useLocale } from '@/hooks/use-locale';
 import type { AgencyId } from '@/types/api';
+import { sortByText } from '@/utils/sort-by-text';
 
 const AGENCY_IDS = Object.keys(AGENCY_ICONS) as AgencyId[];
 
 export function AgencyField(): ReactElement {
   const { t, language } = useLocale();
-  const options = AGENCY_IDS.map((value) => ({ value, label: t(`agencies.${value}`) })).sort(
-    (first, second) => first.label.localeCompare(second.label, language),
-  );
+  const options = AGENCY_IDS.map((value) => ({ value, label: t(`agencies.${value}`) }));
   return (
     <FormSelectField
       name="agency"
       rules={{ required: t('feedback.agencyRequired') }}
       label={t('feedback.agency')}
-      options={options}
+      options={sortByText(options, (option) => option.label, language)}
     />
   );
 }
