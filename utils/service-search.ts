@@ -1,8 +1,11 @@
-import MiniSearch from 'minisearch';
+import MiniSearch, { type SearchOptions } from 'minisearch';
 import type { Service } from '@/constants/services/service';
 import { tokenizeSearchText } from './search-text';
 
 const MAX_RESULT_COUNT = 20;
+
+/** These occur in service names, and would outweigh the keywords of a longer query. */
+const STOP_WORDS = ['a', 'and', 'my', 'to', 'عن'];
 
 function getMaxEditDistance(term: string): number {
   if (term.length < 4) {
@@ -10,6 +13,14 @@ function getMaxEditDistance(term: string): number {
   }
   return term.length < 6 ? 1 : 2;
 }
+
+const TOLERANT_SEARCH_OPTIONS: SearchOptions = {
+  fuzzy: getMaxEditDistance,
+  prefix: (term) => term.length >= 3,
+  processTerm: (term) => (STOP_WORDS.includes(term) ? null : term),
+  // An exact keyword must outrank a similar word in a name, which counts three times.
+  weights: { fuzzy: 0.15, prefix: 0.375 },
+};
 
 /** Indexes names and keywords in both languages, and returns the search function. */
 export function createServiceSearch(services: Service[]): (query: string) => Service[] {
@@ -32,7 +43,7 @@ export function createServiceSearch(services: Service[]): (query: string) => Ser
     const matches =
       exactMatches.length > 0
         ? exactMatches
-        : index.search(query, { fuzzy: getMaxEditDistance, prefix: (term) => term.length >= 3 });
+        : index.search(query, TOLERANT_SEARCH_OPTIONS);
     return matches.slice(0, MAX_RESULT_COUNT).flatMap((match) => services[match.id] ?? []);
   };
 }

@@ -10,8 +10,8 @@ export const DRIVING_SERVICES: Service[] = [
     icon: 'receipt-long',
     name: { ar: 'المخالفات المرورية', en: 'Traffic fines' },
     keywords: {
-      ar: 'مخالفة مخالفات غرامة رادار سرعة مرور شرطة لوحة سيارة دفع سداد',
-      en: 'ticket penalty radar speeding police plate car driving licence license pay',
+      ar: 'مخالفة مخالفات غرامة رادار سرعة مرور شرطة لوحة سيارة دفع سداد استعلام نقاط سوداء',
+      en: 'ticket penalty radar speeding police plate car driving licence license pay mukhalafat black points parking',
     },
   },
   {
@@ -24,7 +24,7 @@ export const DRIVING_SERVICES: Service[] = [
     name: { ar: 'تجديد ترخيص المركبة', en: 'Vehicle renewal' },
     keywords: {
       ar: 'ملكية سيارة سيارتي مركباتي تسجيل استمارة لوحة انتهاء',
-      en: 'mulkiya car vehicles registration renew rta plate expiry',
+      en: 'mulkiya car vehicles registration renew rta plate expiry rego',
     },
   },
   {
@@ -88,8 +88,8 @@ export const DRIVING_SERVICES: Service[] = [
     icon: 'local-gas-station',
     name: { ar: 'محطات الوقود', en: 'Fuel stations' },
     keywords: {
-      ar: 'بنزين بترول ديزل شيشة تعبئة محطة أقرب',
-      en: 'petrol gas diesel pump filling nearest',
+      ar: 'بنزين بترول ديزل شيشة تعبئة محطة أقرب أدنوك اينوك',
+      en: 'petrol gas diesel pump filling nearest adnoc enoc eppco',
     },
   },
   {

@@ -11,7 +11,7 @@ export const GENERAL_SERVICES: Service[] = [
     name: { ar: 'فعاليات المدينة', en: 'City events' },
     keywords: {
       ar: 'فعالية تقويم مهرجان مهرجانات حفل حفلات معرض معارض أنشطة ترفيه عطلة',
-      en: 'event calendar whats on festival concert exhibition activities weekend',
+      en: 'event calendar whats on festival concert exhibition activities weekend things',
     },
   },
   {
@@ -23,8 +23,8 @@ export const GENERAL_SERVICES: Service[] = [
     icon: 'wb-sunny',
     name: { ar: 'الطقس', en: 'Weather' },
     keywords: {
-      ar: 'جو حرارة رطوبة مطر رياح توقعات',
-      en: 'forecast temperature humidity rain wind',
+      ar: 'جو حرارة رطوبة مطر رياح توقعات غبار ضباب',
+      en: 'forecast temperature humidity rain wind sandstorm dust fog',
     },
   },
   {
@@ -49,8 +49,8 @@ export const GENERAL_SERVICES: Service[] = [
     icon: 'local-shipping',
     name: { ar: 'تتبّع شحنة', en: 'Track a shipment' },
     keywords: {
-      ar: 'بريد طرد طرود شحنات رسالة مسجل توصيل تعقب طلبية',
-      en: 'post postal mail parcel package letter registered delivery courier tracking',
+      ar: 'بريد طرد طرود شحنات رسالة مسجل توصيل تعقب طلبية شحنتي',
+      en: 'post postal mail parcel package letter registered delivery courier tracking where',
     },
   },
   {

@@ -10,8 +10,8 @@ export const HEALTH_SERVICES: Service[] = [
     icon: 'person-search',
     name: { ar: 'الأطباء', en: 'Doctors' },
     keywords: {
-      ar: 'طبيب طبيبة دكتور دكتورة أخصائي استشاري أسنان أطفال قلب جلدية دليل',
-      en: 'doctor physician specialist dentist paediatrician pediatrician gp medical directory',
+      ar: 'طبيب طبيبة دكتور دكتورة أخصائي استشاري أسنان أطفال قلب جلدية دليل عيون نسائية',
+      en: 'doctor physician specialist dentist paediatrician pediatrician gp medical directory gynecologist dermatologist',
     },
   },
   {
@@ -62,8 +62,8 @@ export const HEALTH_SERVICES: Service[] = [
     icon: 'local-pharmacy',
     name: { ar: 'الصيدليات', en: 'Pharmacies' },
     keywords: {
-      ar: 'صيدلية دواء أدوية وصفة علاج أقرب',
-      en: 'pharmacy chemist drugstore medicine prescription nearest',
+      ar: 'صيدلية دواء أدوية وصفة علاج أقرب قريبة',
+      en: 'pharmacy chemist drugstore medicine prescription nearest medical store',
     },
   },
   {

@@ -49,8 +49,8 @@ export const HOUSING_SERVICES: Service[] = [
     icon: 'home-repair-service',
     name: { ar: 'طلبات الصيانة', en: 'Maintenance requests' },
     keywords: {
-      ar: 'تصليح إصلاح عطل مسكن منزل بيت تكييف مكيف سباكة تسرب إسكان',
-      en: 'repair fix home house ac air conditioning plumbing leak housing',
+      ar: 'تصليح إصلاح عطل مسكن منزل بيت تكييف مكيف سباكة تسرب إسكان خربان',
+      en: 'repair fix home house ac air conditioning plumbing leak housing broken',
     },
   },
   {
@@ -62,8 +62,8 @@ export const HOUSING_SERVICES: Service[] = [
     icon: 'insights',
     name: { ar: 'التصرفات العقارية', en: 'Land transactions' },
     keywords: {
-      ar: 'أراضي عقارات عقار معاملات مبيعات صفقات سوق أملاك',
-      en: 'real estate property sales deals market statistics dld',
+      ar: 'أراضي عقارات عقار معاملات مبيعات صفقات سوق أملاك أسعار',
+      en: 'real estate property sales deals market statistics dld prices',
     },
   },
   {
@@ -75,8 +75,8 @@ export const HOUSING_SERVICES: Service[] = [
     icon: 'apartment',
     name: { ar: 'عقود الإيجار', en: 'Tenancy contracts' },
     keywords: {
-      ar: 'إيجاري عقد سكن شقة فيلا مستأجر عقار',
-      en: 'ejari lease rent rental agreement flat apartment villa tenant',
+      ar: 'إيجاري عقد سكن شقة فيلا مستأجر عقار تجديد',
+      en: 'ejari lease rent rental agreement flat apartment villa tenant renewal',
     },
   },
 ];

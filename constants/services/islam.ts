@@ -10,8 +10,8 @@ export const ISLAM_SERVICES: Service[] = [
     icon: 'schedule',
     name: { ar: 'مواقيت الصلاة', en: 'Prayer times' },
     keywords: {
-      ar: 'أوقات أذان فجر ظهر عصر مغرب عشاء شروق هجري إفطار رمضان',
-      en: 'salah salat namaz adhan azan fajr dhuhr asr maghrib isha sunrise hijri iftar ramadan',
+      ar: 'أوقات أذان فجر ظهر عصر مغرب عشاء شروق هجري إفطار رمضان سحور إمساكية',
+      en: 'salah salat namaz adhan azan fajr dhuhr asr maghrib isha sunrise hijri iftar ramadan suhoor',
     },
   },
   {

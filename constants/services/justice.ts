@@ -33,7 +33,7 @@ export const JUSTICE_SERVICES: Service[] = [
     icon: 'gavel',
     name: { ar: 'قضايا المحاكم', en: 'Court cases' },
     keywords: {
-      ar: 'قضية دعوى محكمة جلسة حكم قاضي استئناف استعلام',
+      ar: 'قضية دعوى محكمة جلسة حكم قاضي استئناف استعلام قضيتي',
       en: 'lawsuit hearing judge judgment trial appeal legal status',
     },
   },
@@ -46,8 +46,8 @@ export const JUSTICE_SERVICES: Service[] = [
     icon: 'call',
     name: { ar: 'أرقام الطوارئ', en: 'Emergency numbers' },
     keywords: {
-      ar: 'شرطة إسعاف حريق إطفاء دفاع مدني نجدة',
-      en: 'police ambulance fire sos help 999 998 997 991',
+      ar: 'شرطة إسعاف حريق إطفاء دفاع مدني نجدة رقم اتصال',
+      en: 'police ambulance fire sos help 999 998 997 991 call',
     },
   },
 ];

@@ -10,7 +10,7 @@ export const TRANSPORT_SERVICES: Service[] = [
     icon: 'contactless',
     name: { ar: 'شحن رصيد بطاقة المواصلات', en: 'Fare card top-up' },
     keywords: {
-      ar: 'نول مترو حافلة باص ترام تذكرة تعبئة',
+      ar: 'نول مترو حافلة باص ترام تذكرة تعبئة كرت',
       en: 'nol metro bus tram transit ticket topup recharge balance credit',
     },
   },
@@ -23,8 +23,8 @@ export const TRANSPORT_SERVICES: Service[] = [
     icon: 'alt-route',
     name: { ar: 'مخطط الرحلات', en: 'Journey planner' },
     keywords: {
-      ar: 'رحلة مسار طريق اتجاهات مواصلات مشوار تنقل',
-      en: 'trip route directions commute plan travel transit',
+      ar: 'رحلة مسار طريق اتجاهات مواصلات مشوار تنقل مواعيد باص حافلة',
+      en: 'trip route directions commute plan travel transit bus timings timetable how get',
     },
   },
   {

@@ -9,7 +9,7 @@ export const UTILITY_SERVICES: Service[] = [
     route: '/bills/electricity_water',
     icon: 'bolt',
     name: { ar: 'فاتورة الكهرباء والمياه', en: 'Electricity and water bill' },
-    keywords: { ar: 'ديوا ماء فواتير دفع سداد', en: 'dewa power utility pay bills' },
+    keywords: { ar: 'ديوا ماء فواتير دفع سداد ماي', en: 'dewa power utility pay bills light' },
   },
   {
     id: 'telecom_a_bill',
@@ -20,8 +20,8 @@ export const UTILITY_SERVICES: Service[] = [
     icon: 'smartphone',
     name: { ar: 'فاتورة صدى للاتصالات', en: 'Sada Telecom bill' },
     keywords: {
-      ar: 'اتصالات هاتف جوال إنترنت فواتير دفع سداد',
-      en: 'phone mobile internet landline pay bills',
+      ar: 'اتصالات هاتف جوال إنترنت فواتير دفع سداد تلفون نت',
+      en: 'phone mobile internet landline pay bills etisalat',
     },
   },
   {
@@ -33,8 +33,8 @@ export const UTILITY_SERVICES: Service[] = [
     icon: 'router',
     name: { ar: 'فاتورة موجة موبايل', en: 'Mawja Mobile bill' },
     keywords: {
-      ar: 'اتصالات هاتف جوال إنترنت فواتير دفع سداد',
-      en: 'phone telecom internet wifi pay bills',
+      ar: 'اتصالات هاتف جوال إنترنت فواتير دفع سداد تلفون نت دو',
+      en: 'phone telecom internet wifi pay bills du',
     },
   },
   {

@@ -11,7 +11,7 @@ export const VISA_SERVICES: Service[] = [
     name: { ar: 'تأشيراتي وأذوناتي', en: 'My visas and permits' },
     keywords: {
       ar: 'إقامة إقامتي تأشيرة فيزا إذن دخول انتهاء صلاحية جوازات',
-      en: 'residency residence entry permit iqama expiry validity immigration gdrfa',
+      en: 'residency residence entry permit iqama expiry validity immigration gdrfa visa',
     },
   },
   {
@@ -23,7 +23,7 @@ export const VISA_SERVICES: Service[] = [
     icon: 'family-restroom',
     name: { ar: 'تأشيرات المكفولين', en: "Dependants' visas" },
     keywords: {
-      ar: 'إقامة تأشيرة فيزا أسرة عائلة زوجة أبناء كفالة معالين تابعين عمالة',
+      ar: 'إقامة تأشيرة فيزا أسرة عائلة زوجة أبناء كفالة معالين تابعين عمالة زوجتي أولادي خادمة',
       en: 'dependents family sponsor spouse wife husband children maid residency entry permit',
     },
   },

@@ -8,8 +8,39 @@ it.each([
   ['pay my dewa bill', 'electricity_water_bill'],
   ['wether', 'weather'],
   ['اذان', 'prayer_times'],
+  ['salik', 'toll_topup'],
+  ['nol', 'fare_card_topup'],
+  ['ejari', 'tenancy_contracts'],
+  ['makani', 'address_lookup'],
+  ['mulkiya', 'vehicle_renewal'],
+  ['speeding ticket', 'fines'],
+  ['مخالفات', 'fines'],
+  ['pharmcy', 'pharmacies'],
+  ['صيدليه', 'pharmacies'],
+  ['اقامة', 'visas'],
+  ['light bill', 'electricity_water_bill'],
+  ['black points', 'fines'],
+  ['parking fine', 'fines'],
+  ['bus timings', 'journey_planner'],
+  ['call police', 'emergency_numbers'],
+  ['اقامة زوجتي', 'dependant_visas'],
+  ['وين شحنتي', 'shipment_tracking'],
 ])('ranks the right service first for %s', (query, expectedId) => {
   expect(searchServices(query)[0].id).toBe(expectedId);
+});
+
+it.each([
+  ['is it going to rain', 'weather'],
+  ['where is my parcel', 'shipment_tracking'],
+  ['استعلام عن المخالفات', 'fines'],
+])('ignores the stop words in %s', (query, expectedId) => {
+  expect(searchServices(query)[0].id).toBe(expectedId);
+});
+
+it('ranks an exact keyword above a similar word in a name', () => {
+  const ids = searchServices('ac not working').map((service) => service.id);
+
+  expect(ids.slice(0, 2)).toEqual(['maintenance_requests', 'parking']);
 });
 
 it.each(['', '%', '_', "'"])('finds nothing for %j', (query) => {
