@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 // A zone far from the city's, so that a test fails if code reads the phone's own date or time.
@@ -13,6 +15,7 @@ function createProject(displayName, preset, testMatch) {
     displayName,
     preset: `jest-expo/${displayName}`,
     testMatch,
+    testEnvironment: '<rootDir>/tests/support/environment.ts',
     transform: {
       '/node_modules/.+\\.[jt]sx?$': [transformer, babelOptions],
       [SOURCE_PATTERN]: [transformer, { ...babelOptions, caller }],
@@ -26,5 +29,13 @@ function createProject(displayName, preset, testMatch) {
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 120_000,
-  projects: [createProject('ios', iosPreset, ['<rootDir>/tests/**/*.test.{ts,tsx}'])],
+  // The default leaves one of two cores idle. The limit keeps within MySQL's max_connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker's heap grows by about 100 MB with each acceptance file.
+  workerIdleMemoryLimit: '1GB',
+  testSequencer: '<rootDir>/tests/support/sequencer.js',
+  projects: [
+    createProject('ios', iosPreset, ['<rootDir>/tests/**/*.test.{ts,tsx}']),
+    createProject('android', androidPreset, ['<rootDir>/tests/acceptance/every-service.test.tsx']),
+  ],
 };

@@ -41,9 +41,7 @@ export function createServiceSearch(services: Service[]): (query: string) => Ser
     const exactMatches = index.search(query, { combineWith: 'AND' });
     // Typos and extra words are tolerated only when needed, since both add unrelated results.
     const matches =
-      exactMatches.length > 0
-        ? exactMatches
-        : index.search(query, TOLERANT_SEARCH_OPTIONS);
+      exactMatches.length > 0 ? exactMatches : index.search(query, TOLERANT_SEARCH_OPTIONS);
     return matches.slice(0, MAX_RESULT_COUNT).flatMap((match) => services[match.id] ?? []);
   };
 }

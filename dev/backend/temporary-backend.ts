@@ -1,13 +1,6 @@
-import { fork, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import path from 'node:path';
 import type { Provider, Schema } from '@/types/api';
-
-interface BackendAddresses {
-  apiUrl: string;
-  simulatorUrl: string;
-}
+import { StackProcess } from './stack-process';
 
 export interface BackendUser {
   identifier: string;
@@ -46,30 +39,18 @@ async function sendJson<Body>(
 export class TemporaryBackend {
   apiUrl = '';
   simulatorUrl = '';
-  private serverProcess?: ChildProcess;
   private readonly faultyAgencies = new Set<Schema<'GatewayTarget'>>();
 
+  constructor(private readonly stackProcess = new StackProcess()) {}
+
   async start(): Promise<void> {
-    const serverProcess = fork('dev/serve-temporary-stack.ts', {
-      cwd: path.join(__dirname, '../../server'),
-      execArgv: ['--import', 'tsx'],
-    });
-    this.serverProcess = serverProcess;
-    const addresses = await new Promise<BackendAddresses>((resolve, reject) => {
-      serverProcess.once('message', resolve);
-      serverProcess.once('exit', (exitCode) =>
-        reject(new Error(`The server exited with code ${exitCode}`)),
-      );
-    });
+    const addresses = await this.stackProcess.startStack();
     this.apiUrl = addresses.apiUrl;
     this.simulatorUrl = addresses.simulatorUrl;
   }
 
-  async stop(): Promise<void> {
-    if (this.serverProcess?.connected) {
-      this.serverProcess.disconnect();
-      await once(this.serverProcess, 'exit');
-    }
+  stop(): Promise<void> {
+    return this.stackProcess.stopStack();
   }
 
   callApi<Body>(

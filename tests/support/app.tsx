@@ -18,7 +18,7 @@ import { mockLaunch } from './native-mocks/linking';
 import './network';
 
 /** This test file's API, simulator and database. */
-export const backend = new TemporaryBackend();
+export const backend = new TemporaryBackend(globalThis.stackProcess);
 
 const routes = requireContext(path.join(__dirname, '../../app'));
 const realNow = Date.now;
@@ -76,6 +76,11 @@ export async function launchApp({ route, user = null, preferences }: LaunchOptio
     await secureTokenStorage.writeValue(JSON.stringify({ token: user.token, userId: user.userId }));
   }
   await restartApp(route);
+}
+
+/** Waits until no query is fetching, which covers those that show no loading state. */
+export async function waitUntilFetched() {
+  await waitFor(() => expect(runningApp.dependencies.queryClient.isFetching()).toBe(0));
 }
 
 /** Returns every key and value in AsyncStorage as one string. */

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 export const mockLaunch = { url: 'liwan:///' };
 
 jest.mock('expo-linking', () => ({
@@ -7,3 +9,8 @@ jest.mock('expo-linking', () => ({
   getInitialURL: async () => mockLaunch.url,
   addEventListener: () => ({ remove: () => undefined }),
 }));
+
+// On Android, expo-router reads the launch URL from React Native.
+beforeEach(() => {
+  jest.mocked(Linking.getInitialURL).mockImplementation(async () => mockLaunch.url);
+});
