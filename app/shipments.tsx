@@ -16,7 +16,7 @@ export default function ShipmentsScreen(): ReactElement {
         lookup={lookup}
         label={t('shipments.trackingNumber')}
         formatHint={t('shipments.formatHint')}
-        submitLabel={t('shipments.track')}
+        submitLabel={t('common.track')}
         keyboardType="ascii-capable"
         idleContent={<RecentTrackingNumbers onSelect={lookup.submitNumber} />}
       >

@@ -16,7 +16,7 @@ export default function VisaTrackingScreen(): ReactElement {
         lookup={lookup}
         label={t('visas.fileNumber')}
         formatHint={t('visas.tracking.formatHint')}
-        submitLabel={t('visas.tracking.submit')}
+        submitLabel={t('common.track')}
         keyboardType="numbers-and-punctuation"
         idleContent={<TrackedApplications onSelect={lookup.submitNumber} />}
       >

@@ -43,7 +43,7 @@ export function listPaymentDetails(
     details.push({ label: t('payments.receipt.number'), value: receiptNumber, isReference: true });
   }
   details.push({
-    label: status === 'succeeded' ? t('payments.receipt.paidOn') : t('payments.receipt.date'),
+    label: status === 'succeeded' ? t('payments.receipt.paidOn') : t('common.date'),
     value: formatDateTime(createdAt),
   });
   if (cardBrand !== null && cardLast4 !== null) {

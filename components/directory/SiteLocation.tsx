@@ -14,8 +14,8 @@ export function SiteLocation({ site }: { site: DirectorySite }): ReactElement {
     <>
       <SectionTitle title={t('directory.location')} />
       <RowGroup>
-        <DetailRow label={t('directory.area')} value={site.area.name[language]} />
-        <DetailRow isReference label={t('directory.phone')} value={site.phone} />
+        <DetailRow label={t('common.area')} value={site.area.name[language]} />
+        <DetailRow isReference label={t('common.phoneNumber')} value={site.phone} />
       </RowGroup>
       <MapCard
         region={createMapRegion([site])}

@@ -29,7 +29,7 @@ export function DayEvents({ date, events }: DayEventsProps): ReactElement {
         icon={EVENT_ICONS[category]}
         title={name[language]}
         subtitle={subtitleLines.join('\n')}
-        trailing={priceFils === 0 && <Badge tone="success" label={t('events.free')} />}
+        trailing={priceFils === 0 && <Badge tone="success" label={t('common.free')} />}
         onPress={() => router.navigate({ pathname: '/events/[id]', params: { id, date } })}
       />
     );

@@ -32,11 +32,11 @@ export function EventDetails({ event }: { event: Schema<'CityEvent'> }): ReactEl
         detail={event.summary[language]}
       />
       <RowGroup>
-        <DetailRow label={t('events.date')} value={dateText} />
-        <DetailRow label={t('events.time')} value={formatEventHours(event, formatTime)} />
+        <DetailRow label={t('common.date')} value={dateText} />
+        <DetailRow label={t('common.time')} value={formatEventHours(event, formatTime)} />
         <DetailRow
           label={t('events.entry')}
-          value={priceFils === 0 ? t('events.free') : formatAmount(priceFils)}
+          value={priceFils === 0 ? t('common.free') : formatAmount(priceFils)}
         />
       </RowGroup>
       <SectionTitle

@@ -23,7 +23,7 @@ export function HousingApplicationCard({
     >
       <DetailRow isReference label={t('housingApplications.number')} value={id} />
       {amountFils !== null && (
-        <DetailRow label={t('housingApplications.amount')} value={formatAmount(amountFils)} />
+        <DetailRow label={t('common.amount')} value={formatAmount(amountFils)} />
       )}
     </RecordCard>
   );

@@ -38,7 +38,7 @@ export function DepartureFields({ slots, value, onChange }: DepartureFieldsProps
       <View style={tw(!isNarrow && 'flex-1')}>
         <SelectField
           label={t('journeys.leave')}
-          options={[{ value: NOW, label: t('journeys.now') }, ...dateOptions]}
+          options={[{ value: NOW, label: t('common.now') }, ...dateOptions]}
           value={selectedDate}
           onChange={(date) =>
             onChange(date === NOW ? undefined : findSlotOnDate(slots, date, value))
@@ -48,7 +48,7 @@ export function DepartureFields({ slots, value, onChange }: DepartureFieldsProps
       {value !== undefined && (
         <View style={tw(!isNarrow && 'flex-1')}>
           <SelectField
-            label={t('journeys.time')}
+            label={t('common.time')}
             options={timeOptions}
             value={value}
             onChange={onChange}

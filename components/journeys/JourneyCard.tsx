@@ -31,7 +31,7 @@ export function JourneyCard({ journey, isFastest }: JourneyCardProps): ReactElem
             </Typography>
             {isFastest && <Badge tone="success" label={t('journeys.fastest')} />}
           </View>
-          <Typography weight="semibold">{fareFils === 0 ? t('journeys.free') : fare}</Typography>
+          <Typography weight="semibold">{fareFils === 0 ? t('common.free') : fare}</Typography>
         </View>
         <Typography variant="caption" color="textMuted">
           {joinDetails(

@@ -39,7 +39,7 @@ export function LicenceCard({ licence }: { licence: Schema<'Licence'> }): ReactE
       footer={footer}
     >
       <DetailRow isReference label={t('licences.number')} value={number} />
-      <DetailRow label={t('licences.expiry')} value={formatDate(expiry)} />
+      <DetailRow label={t('common.expiryDate')} value={formatDate(expiry)} />
     </RecordCard>
   );
 }

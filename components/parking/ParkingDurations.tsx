@@ -48,7 +48,7 @@ export function ParkingDurations({
       <RowGroup>
         <DetailRow
           label={t('parking.starts')}
-          value={paidUntil ? formatRecentTime(paidUntil) : t('parking.now')}
+          value={paidUntil ? formatRecentTime(paidUntil) : t('common.now')}
         />
         <DetailRow label={t('parking.ends')} value={formatRecentTime(endsAt)} />
         <DetailRow label={t('parking.price')} value={formatAmount(amountFils)} />

@@ -51,7 +51,7 @@ export function AmountChooser({ options, amount }: AmountChooserProps): ReactEle
         </View>
       )}
       <AmountField
-        label={t('payments.amount.label')}
+        label={t('common.amount')}
         hint={t(`payments.amount.${limits.stepFils > 1 ? 'rangeInSteps' : 'range'}`, limits)}
         error={amount.error}
         value={amount.text}

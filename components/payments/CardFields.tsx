@@ -73,7 +73,7 @@ export function CardFields({ control }: { control: Control<CardValues> }): React
             name="expiry"
             rules={{ validate: validateExpiry }}
             formatText={formatCardExpiry}
-            label={t('payments.card.expiry')}
+            label={t('common.expiryDate')}
             placeholder={t('payments.card.expiryPlaceholder')}
             isLeftToRight
             keyboardType="number-pad"

@@ -20,12 +20,12 @@ export function PlaceSheet({ place, ...sheetProps }: PlaceSheetProps): ReactElem
   return (
     <Sheet title={name[language]} {...sheetProps}>
       <RowGroup>
-        <DetailRow label={t('places.area')} value={area[language]} />
+        <DetailRow label={t('common.area')} value={area[language]} />
         {distanceMeters !== null && (
           <DetailRow label={t('places.distance')} value={formatDistance(distanceMeters)} />
         )}
         {open24h && <DetailRow label={t('places.hours')} value={t('places.open24h')} />}
-        {phone ? <DetailRow isReference label={t('places.phone')} value={phone} /> : null}
+        {phone ? <DetailRow isReference label={t('common.phoneNumber')} value={phone} /> : null}
       </RowGroup>
       {phone ? (
         <Button

@@ -33,7 +33,7 @@ export function VehicleSelector({
   return (
     <SegmentedControl
       isScrollable
-      label={t('vehicles.title')}
+      label={t('vehicles.listTitle')}
       options={vehicles.map((vehicle) => ({
         value: vehicle.id,
         label: t('vehicles.plateNumber', { plate: vehicle.plate }),

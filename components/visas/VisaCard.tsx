@@ -19,7 +19,7 @@ export function VisaCard({ visa }: { visa: Schema<'Visa'> }): ReactElement {
       tone={tone}
     >
       <DetailRow isReference label={t('visas.fileNumber')} value={visa.number} />
-      <DetailRow label={t('visas.expiry')} value={formatDate(visa.expiry)} />
+      <DetailRow label={t('common.expiryDate')} value={formatDate(visa.expiry)} />
     </RecordCard>
   );
 }

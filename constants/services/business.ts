@@ -34,9 +34,9 @@ export const BUSINESS_SERVICES: Service[] = [
     access: 'account',
     route: '/trade-names',
     icon: 'drive-file-rename-outline',
-    name: { ar: 'حجز اسم تجاري', en: 'Trade name reservation' },
+    name: { ar: 'حجز الأسماء التجارية', en: 'Trade name reservation' },
     keywords: {
-      ar: 'أسماء شركة مشروع محل تأسيس تسجيل اقتصادية',
+      ar: 'اسم تجاري شركة مشروع محل تأسيس تسجيل اقتصادية',
       en: 'reserve book register company business brand shop availability ded',
     },
   },

@@ -47,9 +47,9 @@ export const DRIVING_SERVICES: Service[] = [
     access: 'account',
     route: '/top-ups/toll',
     icon: 'toll',
-    name: { ar: 'شحن رصيد التعرفة المرورية', en: 'Road toll top-up' },
+    name: { ar: 'تعبئة رصيد التعرفة المرورية', en: 'Road toll top-up' },
     keywords: {
-      ar: 'سالك بوابة رسوم عبور طرق تعبئة',
+      ar: 'سالك بوابة رسوم عبور طرق شحن',
       en: 'salik gate tag topup recharge balance credit',
     },
   },

@@ -8,9 +8,9 @@ export const JUSTICE_SERVICES: Service[] = [
     access: 'account',
     route: '/violations',
     icon: 'report',
-    name: { ar: 'الإبلاغ عن مخالفة', en: 'Report a violation' },
+    name: { ar: 'بلاغات المخالفات', en: 'Violation reports' },
     keywords: {
-      ar: 'بلاغ بلاغات تبليغ شرطة إزعاج ضوضاء تخريب تسول قيادة متهورة',
+      ar: 'بلاغ إبلاغ تبليغ مخالفة شرطة إزعاج ضوضاء تخريب تسول قيادة متهورة',
       en: 'police offence crime noise vandalism begging reckless dangerous driver',
     },
   },

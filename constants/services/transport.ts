@@ -8,9 +8,9 @@ export const TRANSPORT_SERVICES: Service[] = [
     access: 'account',
     route: '/top-ups/fare_card',
     icon: 'contactless',
-    name: { ar: 'شحن رصيد بطاقة المواصلات', en: 'Fare card top-up' },
+    name: { ar: 'تعبئة رصيد بطاقة المواصلات', en: 'Fare card top-up' },
     keywords: {
-      ar: 'نول مترو حافلة باص ترام تذكرة تعبئة كرت',
+      ar: 'نول مترو حافلة باص ترام تذكرة شحن كرت',
       en: 'nol metro bus tram transit ticket topup recharge balance credit',
     },
   },

@@ -70,9 +70,9 @@ export const UTILITY_SERVICES: Service[] = [
     access: 'account',
     route: '/top-ups/customs',
     icon: 'inventory-2',
-    name: { ar: 'شحن رصيد الجمارك', en: 'Customs top-up' },
+    name: { ar: 'تعبئة رصيد الجمارك', en: 'Customs top-up' },
     keywords: {
-      ar: 'جمرك رسوم جمركية تخليص استيراد تصدير تعبئة حساب',
+      ar: 'جمرك رسوم جمركية تخليص استيراد تصدير شحن حساب',
       en: 'duty clearance import export topup recharge balance credit',
     },
   },

@@ -8,7 +8,7 @@ export async function payByCard(
   cardNumber = TEST_CARD_NUMBERS.succeeds,
 ): Promise<void> {
   await fillField(page, t('payments.card.number'), cardNumber);
-  await fillField(page, t('payments.card.expiry'), '1239');
+  await fillField(page, t('common.expiryDate'), '1239');
   await fillField(page, t('payments.card.cvc'), '123');
   await pressButton(page, t('payments.pay', { totalFils }));
 }

@@ -47,7 +47,7 @@ export function useInstitutionSearch(
       t('education.level'),
       LEVELS[institutionType].map((value) => ({ value, label: t(`education.levels.${value}`) })),
     ),
-    bindParameter('areaId', t('directory.area'), listAgencyOptions(areas?.items ?? [], language)),
+    bindParameter('areaId', t('common.area'), listAgencyOptions(areas?.items ?? [], language)),
     // Each bound offers only the amounts that leave a range with the other.
     bindParameter(
       'minFeeFils',

@@ -92,5 +92,5 @@ it("shows a university's fee for each level", async () => {
 it('shows the not-found screen for a link to an unknown entry', async () => {
   await launchApp({ route: '/doctors/unknown' });
 
-  expect(await screen.findByText("This page isn't here")).toBeVisible();
+  expect(await screen.findByText('Page not found')).toBeVisible();
 });

@@ -90,7 +90,7 @@ describe('vehicles', () => {
 
     await pressButton(/^Vehicle renewal/);
     await pressButton(new RegExp(plate));
-    await pressButton(/^Pay the open fines/);
+    await pressButton(/^Pay the unpaid fines/);
     await pressControl('checkbox', /AED 300.00/);
     await pressButton(/^Pay 1 fine/);
     await payAndCloseReceipt();
@@ -98,7 +98,7 @@ describe('vehicles', () => {
     await pressButton('Renew registration');
     await payAndCloseReceipt();
 
-    expect(await screen.findByText("It's too early to renew")).toBeVisible();
+    expect(await screen.findByText('It is too early to renew')).toBeVisible();
     expect(screen.getByText(LOCALES.en.formatDate(renewalTerms.newExpiry))).toBeVisible();
   });
 

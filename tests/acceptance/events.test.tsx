@@ -65,5 +65,5 @@ it("adds the chosen day of an event to the phone's calendar", async () => {
 it('shows the not-found screen for a link with an unknown id and an invalid date', async () => {
   await launchApp({ route: '/events/unknown?date=2027-13-45' });
 
-  expect(await screen.findByText("This page isn't here")).toBeVisible();
+  expect(await screen.findByText('Page not found')).toBeVisible();
 });

@@ -14,5 +14,5 @@ it.each(SERVICE_CATALOG)('opens the screen of $id', async ({ route }) => {
   await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
 
   expect(screen.getByRole('button', { name: 'Back' })).toBeVisible();
-  expect(screen.queryByText(/This page isn't here|Couldn't load this/)).toBeNull();
+  expect(screen.queryByText(/Page not found|Couldn't load this/)).toBeNull();
 });

@@ -33,7 +33,7 @@ describe('a non-national', () => {
   it('gets "not found" from a link to a service for nationals', async () => {
     await launchApp({ route: '/loan-calculator', user: resident });
 
-    expect(await screen.findByText("This page isn't here")).toBeVisible();
+    expect(await screen.findByText('Page not found')).toBeVisible();
   });
 });
 
@@ -86,7 +86,7 @@ describe('the rent calculator', () => {
     await pressButton('Calculate');
 
     expect(screen.getByText('Current annual rent: Enter a number')).toBeVisible();
-    expect(screen.getByText('Average annual rent: This number is too large')).toBeVisible();
+    expect(screen.getByText('Average annual rent: Enter a smaller number')).toBeVisible();
     expect(screen.queryByText('Highest new rent')).toBeNull();
   });
 });

@@ -18,7 +18,7 @@ async function verifyThroughApi(user, { nationalId, mobile }) {
 
 async function submitNationalId(nationalId: string) {
   await pressButton(/^Verify your ID/);
-  await fillField('National ID number', nationalId);
+  await fillField('Emirates ID number', nationalId);
   await pressButton('Send code');
 }
 
@@ -59,8 +59,10 @@ it('keeps an unknown ID in its field, above the reason', async () => {
 
   await submitNationalId('784000000000000');
 
-  expect(await screen.findByText(/^The identity agency doesn't know this number/)).toBeVisible();
-  expect(screen.getByLabelText('National ID number')).toHaveDisplayValue('784-0000-0000000-0');
+  expect(
+    await screen.findByText(/^The identity agency does not recognise this number/),
+  ).toBeVisible();
+  expect(screen.getByLabelText('Emirates ID number')).toHaveDisplayValue('784-0000-0000000-0');
 });
 
 it('removes the records from the phone once the ID has moved to another account', async () => {

@@ -23,7 +23,7 @@ it('keeps an unknown account number in its field, with the reason', async () => 
   await fillField('Account number', '2000000000');
   await pressButton('Verify and link');
 
-  expect(await screen.findByText(/^The provider doesn't know this number/)).toBeVisible();
+  expect(await screen.findByText(/^The provider does not recognise this number/)).toBeVisible();
   expect(screen.getByLabelText('Account number')).toHaveDisplayValue('2000000000');
 });
 

@@ -168,7 +168,7 @@ describe('photo', () => {
 
     await pressButton('Choose photo');
 
-    expect(await screen.findByText(/^This file isn't a photo we can open/)).toBeVisible();
+    expect(await screen.findByText(/^This file is not a photo we can open/)).toBeVisible();
   });
 
   it('leaves the text in place when the server refuses it', async () => {

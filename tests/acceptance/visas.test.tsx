@@ -40,7 +40,7 @@ describe('visas', () => {
 
     expect(await screen.findByText('201/2025/3104471')).toBeVisible();
     expect(screen.getByText(/^You're offline. Last updated \d/)).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Track an application' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Track a visa application' })).toBeDisabled();
   });
 
   it('keeps the visas and their original time after a 503 and an offline restart', async () => {
@@ -72,7 +72,7 @@ describe('visas', () => {
 describe('visa tracking', () => {
   async function trackAsVisitor(number: string) {
     await launchApp({ route: '/visas', user: await backend.signIn() });
-    await pressButton('Track an application');
+    await pressButton('Track a visa application');
     await fillField('File number', number);
     await pressButton('Track');
   }

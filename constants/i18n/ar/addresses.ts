@@ -10,5 +10,5 @@ export const addresses: ArabicDictionary<typeof english> = {
   buildingCode: 'رمز المبنى',
   showAll: 'عرض كل النتائج',
   emptyTitle: 'لم نجد هذا العنوان',
-  emptyMessage: 'تحقق من الكتابة، أو استخدم كلمات أقل.',
+  emptyMessage: 'تحقق من الإملاء، أو استخدم كلمات أقل.',
 };

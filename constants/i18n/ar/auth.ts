@@ -22,5 +22,5 @@ export const auth: ArabicDictionary<typeof english> = {
   resendCode: 'إرسال رمز جديد',
   resendCountdown: 'إرسال رمز جديد بعد {{countdown, ltr}}',
   codeResent: 'أرسلنا رمزًا جديدًا',
-  changeIdentifier: 'استخدام بريد أو رقم آخر',
+  changeIdentifier: 'استخدام بريد إلكتروني أو رقم آخر',
 };

@@ -2,15 +2,15 @@ import type { ArabicDictionary } from '../arabic-dictionary';
 import type { calculators as english } from '../en/calculators';
 
 export const calculators: ArabicDictionary<typeof english> = {
-  calculate: 'احسب',
+  calculate: 'احتساب',
   fieldError: '{{label}}: {{reason}}',
   rent: {
     title: 'حاسبة زيادة الإيجار',
     currentRent: 'الإيجار السنوي الحالي',
     averageRent: 'متوسط الإيجار السنوي',
     averageRentHint: 'للمساكن المماثلة في منطقتك، وفق مؤشر الإيجارات',
-    highestRent: 'الحد الأعلى للإيجار الجديد',
-    increase: 'زيادة حتى {{increasePercent, number}}%، أي {{increaseFils, amount}}',
+    highestRent: 'الحد الأقصى للإيجار الجديد',
+    increase: 'زيادة تصل إلى {{increasePercent, number}}%، أي {{increaseFils, amount}}',
     noIncrease: 'لا يُسمح بأي زيادة (0%)',
     bands: 'الزيادة المسموح بها',
     firstBand: 'دون المتوسط حتى {{maxPercent, number}}%',

@@ -7,5 +7,5 @@ export const dataExport: ArabicDictionary<typeof english> = {
   included: 'ما يتضمنه الملف',
   warning: 'يستطيع كل من يحصل على الملف قراءته، فاحفظه في مكان خاص.',
   submit: 'تصدير ومشاركة',
-  shareUnavailable: 'تعذّرت مشاركة الملف من هذا الجهاز.',
+  shareUnavailable: 'تعذّرت مشاركة الملف من هذا الجهاز. حاول مجددًا أو استخدم جهازًا آخر.',
 };

@@ -6,7 +6,7 @@ export const dates: ArabicDictionary<typeof english> = {
   month: 'الشهر',
   year: 'السنة',
   incomplete: 'اختر اليوم والشهر والسنة',
-  nonexistent: 'هذا اليوم غير موجود في الشهر المختار',
+  nonexistent: 'هذا اليوم غير موجود في الشهر المختار. اختر يومًا آخر.',
   previousMonth: 'الشهر السابق',
   nextMonth: 'الشهر التالي',
 };

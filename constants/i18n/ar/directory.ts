@@ -32,6 +32,4 @@ export const directory: ArabicDictionary<typeof english> = {
   emptyMessage: 'تحقق من الإملاء، أو أزل أحد خيارات التصفية.',
   showAll: 'عرض الكل',
   location: 'الموقع والتواصل',
-  area: 'المنطقة',
-  phone: 'الهاتف',
 };

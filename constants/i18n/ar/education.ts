@@ -7,7 +7,7 @@ export const education: ArabicDictionary<typeof english> = {
   details: 'التفاصيل',
   search: 'الاسم أو المنطقة',
   rating: 'التقييم',
-  inspectionRating: 'تقييم هيئة التعليم',
+  inspectionRating: 'التقييم الرقابي',
   ratings: {
     outstanding: 'متميز',
     very_good: 'جيد جدًا',

@@ -6,11 +6,11 @@ export const errors: ArabicDictionary<typeof english> = {
   timeout: 'استغرق الطلب وقتًا طويلًا. حاول مجددًا.',
   validation_failed: 'بعض البيانات غير صحيحة. راجعها وحاول مجددًا.',
   unauthorized: 'انتهت جلستك. سجّل الدخول مجددًا.',
-  forbidden: 'هذه الخدمة غير متاحة لحسابك.',
-  not_found: 'لم نعثر على هذا السجل، وربما حُذف.',
-  payload_too_large: 'الحجم أكبر من المسموح بإرساله.',
-  unsupported_media_type: 'نوع الملف غير مقبول.',
-  limit_reached: 'بلغت الحد الأقصى وهو {{limit, number}}. احذف عنصرًا لتضيف غيره.',
+  forbidden: 'هذه الخدمة غير متاحة لحسابك. تأكد من توثيق هويتك في «حسابي».',
+  not_found: 'لم نعثر على هذا السجل، وربما حُذف. ارجع وحدّث القائمة.',
+  payload_too_large: 'الحجم أكبر من المسموح بإرساله. اختصر النص أو أرفق صورة أصغر.',
+  unsupported_media_type: 'نوع الملف غير مقبول. اختر ملفًا آخر.',
+  limit_reached: 'بلغت الحد الأقصى وهو {{limit, number}}. أزل عنصرًا لتضيف غيره.',
   rate_limited: 'محاولات كثيرة. حاول مجددًا بعد {{retryAfterSeconds, waitTime}}.',
   internal_error: 'حدث خطأ لدينا. حاول مجددًا.',
   agency_unavailable: 'الخدمة غير متاحة مؤقتًا. حاول بعد قليل.',
@@ -27,17 +27,19 @@ export const errors: ArabicDictionary<typeof english> = {
 
   account_number_invalid: 'يتكوّن رقم الحساب من أرقام فقط',
   account_not_found: 'هذا الرقم غير مسجّل لدى مزوّد الخدمة. تحقق منه في فاتورتك أو بطاقتك.',
-  account_already_linked: 'سبق أن ربطت هذا الحساب',
+  account_already_linked: 'سبق أن ربطت هذا الحساب. أدخل رقمًا آخر.',
 
   card_number_invalid: 'تحقق من رقم البطاقة، ففيه رقم خاطئ أو ناقص',
   amount_below_minimum: 'الحد الأدنى للدفع {{minimumFils, amount}}',
   amount_above_maximum: 'الحد الأقصى للدفع {{maximumFils, amount}}',
   partial_not_allowed:
-    'أصبح المبلغ المستحق {{amountDueFils, amount}} ويجب دفعه كاملًا. لم يُخصم أي مبلغ.',
-  amount_changed: 'تغيّر المبلغ ولم يُخصم منك شيء. ارجع للاطلاع على المبلغ الجديد.',
-  item_already_paid: 'أحد هذه البنود مدفوع مسبقًا. لم يُخصم أي مبلغ.',
+    'أصبح المبلغ المستحق {{amountDueFils, amount}} ويجب دفعه كاملًا. لم يُخصم أي مبلغ. ارجع واختر البند مجددًا.',
+  amount_changed: 'تغيّر المستحق ولم يُخصم أي مبلغ. ارجع للاطلاع على المبلغ الجديد.',
+  item_already_paid:
+    'سبق دفع أحد هذه البنود، ولم يُخصم أي مبلغ. ارجع للاطلاع على المستحقات المتبقية.',
   payment_id_conflict: 'وصلتنا أولًا دفعة سابقة لك، ولم يُخصم مبلغ هذه الدفعة.',
-  payment_in_progress: 'هناك دفعة أخرى لهذا البند قيد التأكيد. لم يُخصم المبلغ مرة ثانية.',
+  payment_in_progress:
+    'هناك دفعة أخرى لهذا البند قيد التأكيد. لم يُخصم المبلغ مرة ثانية. انتظر نتيجتها.',
   quote_expired: 'انتهت صلاحية هذا السعر ولم يُخصم أي مبلغ. ارجع للحصول على سعر جديد.',
 
   contact_unchanged: 'هذا مسجّل في حسابك بالفعل. أدخل غيره.',
@@ -45,14 +47,14 @@ export const errors: ArabicDictionary<typeof english> = {
     'هذا مسجّل في حساب آخر في ليوان. استخدم غيره، أو سجّل الدخول إلى ذلك الحساب وغيّره فيه أولًا.',
 
   amount_step_invalid: 'أدخل مبلغًا من مضاعفات {{stepFils, amount}}',
-  balance_cap_reached: 'الرصيد قريب جدًا من حدّه الأقصى. اشحنه بعد استخدام جزء منه.',
+  balance_cap_reached: 'الرصيد قريب جدًا من حدّه الأقصى. أعد تعبئته بعد استخدام جزء منه.',
 
   driving_licence_invalid: 'يتكوّن رقم رخصة القيادة من أرقام فقط',
   traffic_file_invalid: 'يتكوّن رقم الملف المروري من أرقام فقط',
   plate_not_found: 'لا توجد مركبة بهذه اللوحة. تحقق من الإمارة والرمز والرقم.',
   vehicle_not_found: 'اللوحة لا تطابق رقم الملف المروري. تحقق منهما في بطاقة ملكية المركبة.',
-  vehicle_already_added: 'سبق أن أضفت هذه المركبة',
-  vehicle_not_renewable: 'لا يمكن تجديد ترخيص هذه المركبة الآن.',
+  vehicle_already_added: 'سبق أن أضفت هذه المركبة. أدخل لوحة أخرى.',
+  vehicle_not_renewable: 'لا يمكن تجديد ترخيص هذه المركبة الآن. افتح صفحة المركبة لمعرفة السبب.',
   zone_invalid: 'يتكوّن رمز المنطقة من 3 أرقام يليها حرف أو حرفان',
   zone_not_found: 'لا توجد منطقة بهذا الرمز. تحقق منه على لافتة المواقف.',
   parking_duration_invalid: 'لم تعد هذه المدة متاحة في هذه المنطقة. اختر مدة أخرى.',
@@ -61,11 +63,11 @@ export const errors: ArabicDictionary<typeof english> = {
   arabic_name_invalid: 'اكتب هذا الاسم بحروف عربية ودون رموز',
   english_name_invalid: 'اكتب هذا الاسم بحروف إنجليزية ودون رموز',
 
-  national_id_invalid: 'أدخل رقم الهوية كاملًا: 15 رقمًا أولها 784',
+  national_id_invalid: 'أدخل رقم الهوية الإماراتية كاملًا: 15 رقمًا أولها 784',
   national_id_not_found: 'هذا الرقم غير مسجّل لدى جهة الهوية والإقامة. تحقق منه في بطاقتك.',
   visa_number_invalid: 'أدخل رقم الملف كاملًا: 3 أرقام، ثم السنة، ثم 7 أرقام',
   trade_licence_number_invalid: 'أدخل أرقام الرخصة فقط، وعددها 6 أو 7 عادةً',
-  licence_not_renewable: 'لا يمكن تجديد هذه الرخصة الآن، ولم يُخصم أي مبلغ.',
+  licence_not_renewable: 'لا يمكن تجديد هذه الرخصة الآن، ولم يُخصم أي مبلغ. ارجع لمعرفة السبب.',
 
   child_name_required: 'أدخل اسم طفلك',
   birth_date_in_future: 'اختر تاريخ ميلاد لا يتجاوز اليوم',
@@ -78,10 +80,10 @@ export const errors: ArabicDictionary<typeof english> = {
   journey_endpoints_identical: 'نقطة الانطلاق هي الوجهة نفسها. غيّر إحداهما.',
   journey_outside_city: 'تبدأ الرحلات وتنتهي داخل المدينة. اختر محطة أو منطقة أو عنوانًا.',
 
-  flight_not_found: 'لم تعد هذه الرحلة على لوحة الرحلات.',
+  flight_not_found: 'لم تعد هذه الرحلة على لوحة الرحلات. ابحث عن رحلة أخرى.',
 
   tracking_number_invalid: 'يتكوّن رقم التتبّع من حرفين لاتينيين، ثم 9 أرقام، ثم حرفين',
-  check_digit_incorrect: 'أحد الأرقام خاطئ: خانة التحقق الأخيرة لا تطابق بقية الأرقام',
+  check_digit_incorrect: 'تحقق من رقم التتبّع، ففيه رقم خاطئ',
   case_number_invalid: 'أدخل الرقم والسنة، مثل \u2066123/2024\u2069',
   photo_invalid: 'تعذّرت قراءة الصورة. أزلها أو أرفق غيرها.',
   photo_too_large: 'الصورة كبيرة جدًا. أزلها أو أرفق صورة أصغر.',

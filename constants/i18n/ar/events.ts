@@ -14,10 +14,7 @@ export const events: ArabicDictionary<typeof english> = {
   emptyMessage: 'اختر يومًا تحته نقطة، أو شهرًا آخر.',
   until: 'حتى {{endDate, dayAndMonth}}',
   dateRange: 'من {{startDate, dayAndMonth}} إلى {{endDate, date}}',
-  date: 'التاريخ',
-  time: 'الوقت',
   entry: 'الدخول',
-  free: 'مجانًا',
   categories: {
     culture: 'ثقافة وفنون',
     music: 'موسيقى',

@@ -16,7 +16,7 @@ export const feedback: ArabicDictionary<typeof english> = {
     complaint: 'شكوى',
   },
   text: 'رسالتك',
-  textPlaceholder: 'ماذا حدث، وما الذي تقترحه؟',
+  textPlaceholder: 'ماذا حدث، وما الإجراء الذي تطلبه؟',
   number: 'رقم التذكرة',
   statusHint: 'سنرسل إليك إشعارًا عندما تحدّث الجهة هذه التذكرة.',
 };

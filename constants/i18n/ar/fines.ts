@@ -24,6 +24,6 @@ export const fines: ArabicDictionary<typeof english> = {
   pay_one: 'ادفع مخالفة واحدة · {{totalFils, amount}}',
   pay_two: 'ادفع مخالفتين · {{totalFils, amount}}',
   pay_few: 'ادفع {{count}} مخالفات · {{totalFils, amount}}',
-  pay_many: 'ادفع {{count}} مخالفةً · {{totalFils, amount}}',
+  pay_many: 'ادفع {{count}} مخالفة · {{totalFils, amount}}',
   pay_other: 'ادفع {{count}} مخالفة · {{totalFils, amount}}',
 };

@@ -3,7 +3,7 @@ import type { healthDirectory as english } from '../en/health-directory';
 
 export const healthDirectory: ArabicDictionary<typeof english> = {
   doctors: 'الأطباء',
-  doctor: 'بيانات الطبيب',
+  doctor: 'الطبيب',
   facilities: 'العيادات والمستشفيات',
   facility: 'المنشأة الصحية',
   search: 'اسم أو تخصص أو منطقة',
@@ -13,7 +13,7 @@ export const healthDirectory: ArabicDictionary<typeof english> = {
   facilityTypes: { hospital: 'مستشفى', medical_centre: 'مركز طبي', clinic: 'عيادة' },
   open24h: '24 ساعة',
   experience: 'الخبرة',
-  practisingFor: 'الخبرة {{duration}}',
+  practisingFor: 'الخبرة: {{duration}}',
   years_zero: 'أقل من سنة',
   years_one: 'سنة واحدة',
   years_two: 'سنتان',

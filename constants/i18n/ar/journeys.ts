@@ -21,8 +21,6 @@ export const journeys: ArabicDictionary<typeof english> = {
     address: 'العناوين',
   },
   leave: 'المغادرة',
-  now: 'الآن',
-  time: 'الوقت',
   introductionTitle: 'خطّط لرحلتك',
   introduction: 'اختر نقطة الانطلاق والوجهة للمقارنة بين المترو وسيارة الأجرة والمشي.',
   options: 'المسارات',
@@ -30,7 +28,6 @@ export const journeys: ArabicDictionary<typeof english> = {
   metroClosed:
     'هذه الرحلة خارج ساعات عمل المترو. تبدأ حركة القطارات الساعة {{metroOpensAt, time}}.',
   fastest: 'الأسرع',
-  free: 'مجانًا',
   estimatedFare: 'نحو {{fareFils, amount}}',
   arrival: 'الوصول {{arrivesAt, time}}',
   modes: {

@@ -5,7 +5,6 @@ export const licences: ArabicDictionary<typeof english> = {
   title: 'الرخص التجارية',
   statuses: { active: 'سارية', expired: 'منتهية', suspended: 'موقوفة' },
   number: 'رقم الرخصة',
-  expiry: 'تاريخ الانتهاء',
   renew: 'تجديد',
   renewNamed: 'تجديد رخصة {{name}}',
   renewalBlockers: {

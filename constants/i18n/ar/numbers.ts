@@ -6,7 +6,7 @@ export const numbers: ArabicDictionary<typeof english> = {
   not_a_number: 'استخدم الأرقام فقط، مثل 150',
   negative: 'أدخل رقمًا دون إشارة السالب',
   zero: 'أدخل قيمة أكبر من صفر',
-  too_many_decimals: 'عدد الخانات بعد الفاصلة العشرية أكبر من المسموح',
+  too_many_decimals: 'استخدم أرقامًا أقل بعد الفاصلة العشرية',
   not_whole: 'أدخل عددًا صحيحًا',
-  too_large: 'هذا الرقم كبير جدًا',
+  too_large: 'أدخل رقمًا أصغر',
 };

@@ -4,7 +4,7 @@ import type { personalData as english } from '../en/personal-data';
 export const personalData: ArabicDictionary<typeof english> = {
   account: {
     title: 'حسابك',
-    text: 'الاسم والبريد ورقم الهاتف وتوثيق الهوية والأجهزة',
+    text: 'الاسم والبريد الإلكتروني والهاتف المتحرك وتوثيق الهوية والأجهزة',
   },
   services: {
     title: 'الحسابات والمركبات',
@@ -16,6 +16,6 @@ export const personalData: ArabicDictionary<typeof english> = {
   },
   messages: {
     title: 'الطلبات والإشعارات',
-    text: 'الملاحظات والبلاغات والصور والإشعارات والتنبيهات',
+    text: 'التذاكر والبلاغات والصور والإشعارات والتنبيهات',
   },
 };

@@ -27,11 +27,9 @@ export const places: ArabicDictionary<typeof english> = {
   sortedByName: 'حسب الاسم',
   open24h: 'على مدار الساعة',
   routeTo: 'الاتجاهات إلى {{name}}',
-  area: 'المنطقة',
   distance: 'المسافة',
   hours: 'ساعات العمل',
-  phone: 'رقم الهاتف',
   emptyTitle: 'لم نجد أي مكان',
   emptyMessage: 'اسحب إلى الأسفل للتحقق مجددًا.',
-  emptyAreaMessage: 'تحقق من كتابة اسم المنطقة، أو جرّب منطقة مجاورة.',
+  emptyAreaMessage: 'تحقق من إملاء اسم المنطقة، أو جرّب منطقة مجاورة.',
 };

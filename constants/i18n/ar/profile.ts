@@ -7,7 +7,7 @@ export const profile: ArabicDictionary<typeof english> = {
   unnamedTitle: 'حسابك',
   memberSince: 'مع ليوان منذ {{month}}',
   notAdded: 'لم يُضف بعد',
-  nationalId: 'بطاقة الهوية',
+  nationalId: 'الهوية الإماراتية',
   verified: 'موثّقة',
   sections: {
     personalDetails: 'البيانات الشخصية',

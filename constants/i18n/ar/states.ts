@@ -11,7 +11,7 @@ export const states: ArabicDictionary<typeof english> = {
   notRefreshed: 'تعذّر التحديث',
   lastUpdated: '{{reason}}. آخر تحديث {{time}}',
   notFoundTitle: 'الصفحة غير موجودة',
-  notFoundMessage: 'قد يكون الرابط قديمًا. تجد كل الخدمات في الرئيسية.',
+  notFoundMessage: 'قد يكون الرابط قديمًا. تجد كل الخدمات في «الرئيسية».',
   goHome: 'الانتقال إلى الرئيسية',
   crashTitle: 'حدث خطأ ما',
   crashMessage: 'لم تتأثر سجلاتك ومدفوعاتك.',

@@ -8,7 +8,7 @@ export const tenancy: ArabicDictionary<typeof english> = {
   start: 'تاريخ البدء',
   end: 'تاريخ الانتهاء',
   annualRent: 'الإيجار السنوي',
-  checkIncrease: 'حساب زيادة الإيجار',
+  checkIncrease: 'احتساب زيادة الإيجار',
   emptyTitle: 'لا توجد عقود إيجار',
   emptyMessage: 'يظهر العقد هنا بعد تسجيله باسمك.',
 };

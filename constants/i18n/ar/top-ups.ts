@@ -3,9 +3,9 @@ import type { topUps as english } from '../en/top-ups';
 
 export const topUps: ArabicDictionary<typeof english> = {
   balance: 'الرصيد الحالي',
-  chooseAmount: 'مبلغ الشحن',
-  topUp: 'اشحن الرصيد',
-  balanceAfter: 'الرصيد بعد الشحن',
+  chooseAmount: 'مبلغ التعبئة',
+  topUp: 'عبّئ الرصيد',
+  balanceAfter: 'الرصيد بعد التعبئة',
   balanceCap: 'الحد الأقصى للرصيد',
-  noAccountMessage: 'اربط حسابك مرة واحدة لتطّلع على رصيده وتشحنه.',
+  noAccountMessage: 'اربط حسابك مرة واحدة للاطلاع على رصيده وتعبئته.',
 };

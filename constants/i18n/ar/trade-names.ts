@@ -2,7 +2,7 @@ import type { ArabicDictionary } from '../arabic-dictionary';
 import type { tradeNames as english } from '../en/trade-names';
 
 export const tradeNames: ArabicDictionary<typeof english> = {
-  title: 'الأسماء التجارية',
+  title: 'حجز الأسماء التجارية',
   reserve: 'حجز اسم تجاري',
   emptyTitle: 'لا توجد أسماء محجوزة بعد',
   introduction: 'التحقق من الاسم مجاني، ولا تدفع إلا عند حجز اسم متاح.',

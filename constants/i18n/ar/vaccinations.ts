@@ -30,7 +30,7 @@ export const vaccinations: ArabicDictionary<typeof english> = {
   allGiven: 'أُعطيت كل الجرعات',
   statuses: { upcoming: 'قادمة', due: 'مستحقة', overdue: 'متأخرة', given: 'أُعطيت' },
   disclaimer: 'هذه الخطة سجل خاص بك، وقد يوصي طبيب طفلك بمواعيد أخرى.',
-  protectsAgainst: 'تقي من',
+  protectsAgainst: 'للوقاية من',
   dueDate: 'موعد الجرعة',
   givenDate: 'تاريخ إعطاء الجرعة',
   markGiven: 'تسجيل إعطاء الجرعة',

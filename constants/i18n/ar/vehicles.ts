@@ -2,7 +2,8 @@ import type { ArabicDictionary } from '../arabic-dictionary';
 import type { vehicles as english } from '../en/vehicles';
 
 export const vehicles: ArabicDictionary<typeof english> = {
-  title: 'مركباتي',
+  title: 'تجديد ترخيص المركبة',
+  listTitle: 'مركباتي',
   detailsTitle: 'المركبة',
   emptyTitle: 'لا توجد مركبات بعد',
   emptyMessage: 'أضف مركبتك لتجدّد ترخيصها وتصلك إشعارات مخالفاتها.',
@@ -28,7 +29,7 @@ export const vehicles: ArabicDictionary<typeof english> = {
   trafficFile: 'رقم الملف المروري',
   trafficFileHint: 'يظهر في البطاقة باسم «الرمز المروري»',
   trafficFileRequired: 'أدخل رقم الملف المروري',
-  status: { valid: 'ساري المفعول', expiring: 'ينتهي قريبًا', expired: 'منتهٍ' },
+  status: { valid: 'سارٍ', expiring: 'ينتهي قريبًا', expired: 'منتهٍ' },
   expiresOn: 'ينتهي في {{expiry, date}}',
   expiredOn: 'انتهى في {{expiry, date}}',
   expiry: 'تاريخ انتهاء الترخيص',

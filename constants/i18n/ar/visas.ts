@@ -8,16 +8,14 @@ export const visas: ArabicDictionary<typeof english> = {
   types: { residency: 'تأشيرة إقامة', entry_permit: 'إذن دخول' },
   statuses: { active: 'قيد السريان', expired: 'انتهت الصلاحية', cancelled: 'تم الإلغاء' },
   fileNumber: 'رقم الملف',
-  expiry: 'تاريخ الانتهاء',
   emptyTitles: { self: 'لا توجد تأشيرات باسمك', dependant: 'لا يوجد أحد على كفالتك' },
   emptyMessage: 'إن كنت قد تقدّمت بطلب تأشيرة أو إذن دخول، فتتبّعه برقم الملف.',
-  trackApplication: 'تتبّع طلب',
+  trackApplication: 'تتبّع طلب تأشيرة',
   tracking: {
     formatHint: '3 أرقام، ثم السنة، ثم 7 أرقام',
-    submit: 'تتبّع',
     recent: 'طلبات تتابعها',
     emptyTitle: 'اعرف إلى أين وصل طلبك',
-    emptyMessage: 'تجد رقم الملف في إيصال الطلب، ولا حاجة إلى بطاقة هوية.',
+    emptyMessage: 'تجد رقم الملف في إيصال الطلب، ولا حاجة إلى الهوية الإماراتية.',
     progress: 'مراحل الطلب',
     willNotify: 'سنرسل إليك إشعارًا عند تغيّر الحالة.',
     statuses: {
@@ -26,7 +24,7 @@ export const visas: ArabicDictionary<typeof english> = {
       documents_required: 'مستندات مطلوبة',
       approved: 'تمت الموافقة',
       issued: 'تم الإصدار',
-      rejected: 'مرفوض',
+      rejected: 'لم تتم الموافقة',
     },
   },
 };

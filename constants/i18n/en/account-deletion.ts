@@ -12,7 +12,7 @@ export const accountDeletion = {
   },
   confirmTitle: 'Delete your account for good?',
   confirmMessage:
-    'This cannot be undone. Your details and records are removed and every device is signed out. Receipts are kept without your details, and you can no longer open them.',
+    "This can't be undone. Your details and records are removed and every device is signed out. Receipts are kept without your details, and you can no longer open them.",
   confirm: 'Yes, delete my account',
   deleted: 'Your account was deleted',
 } as const;

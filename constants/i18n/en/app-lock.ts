@@ -1,7 +1,7 @@
 export const appLock = {
   title: 'App lock',
   description: 'Face, fingerprint or passcode',
-  prompt: "Confirm that it's you",
+  prompt: "Confirm it's you",
   notEnrolled: "App lock needs a screen lock. Set one up in your phone's Settings first.",
   turnedOff: 'App lock is off because this phone no longer has a screen lock.',
   lockedTitle: 'Liwan is locked',

@@ -5,5 +5,5 @@ export const dataExport = {
   included: 'What is included',
   warning: 'Anyone with the file can read it. Keep it somewhere private.',
   submit: 'Export and share',
-  shareUnavailable: "The file couldn't be shared from this device.",
+  shareUnavailable: "This device couldn't share the file. Try again, or use another device.",
 } as const;

@@ -3,7 +3,7 @@ export const dates = {
   month: 'Month',
   year: 'Year',
   incomplete: 'Choose the day, month and year',
-  nonexistent: 'That month does not have this day',
+  nonexistent: 'That month does not have this day. Choose another.',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
 } as const;

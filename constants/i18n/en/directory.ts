@@ -21,6 +21,4 @@ export const directory = {
   emptyMessage: 'Check the spelling, or remove a filter.',
   showAll: 'Show all',
   location: 'Location and contact',
-  area: 'Area',
-  phone: 'Phone',
 } as const;

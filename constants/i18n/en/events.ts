@@ -7,10 +7,7 @@ export const events = {
   emptyMessage: 'Choose a day with a dot, or another month.',
   until: 'Until {{endDate, dayAndMonth}}',
   dateRange: '{{startDate, dayAndMonth}} to {{endDate, date}}',
-  date: 'Date',
-  time: 'Time',
   entry: 'Entry',
-  free: 'Free',
   categories: {
     culture: 'Arts and culture',
     music: 'Music',

@@ -8,7 +8,6 @@ export const housingApplications = {
   },
   submitted: 'Submitted {{submittedDate, date}}',
   number: 'Application number',
-  amount: 'Amount',
   emptyTitle: 'No housing applications',
   emptyMessage: 'Applications that you make to the housing authority appear here.',
   estimateLoan: 'Estimate a loan',

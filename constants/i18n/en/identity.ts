@@ -1,11 +1,11 @@
 export const identity = {
   verify: 'Verify your ID',
   promptTitle: "First, confirm it's you",
-  promptMessage: 'Verify your national ID once to see the records that agencies hold in your name.',
+  promptMessage: 'Verify your Emirates ID once to see the records that agencies hold in your name.',
   housingInvitation: 'Nationals can then use housing loans, applications and maintenance',
   introduction:
     'The identity agency will send a code to the mobile number registered with your ID. Liwan does not keep your ID number.',
-  nationalId: 'National ID number',
+  nationalId: 'Emirates ID number',
   nationalIdHint: 'The 15 digits on the front of your card, starting with 784',
   changeNationalId: 'Use another ID number',
   verified: 'Your ID is verified',

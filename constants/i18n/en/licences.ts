@@ -2,12 +2,11 @@ export const licences = {
   title: 'Trade licences',
   statuses: { active: 'Active', expired: 'Expired', suspended: 'Suspended' },
   number: 'Licence number',
-  expiry: 'Expiry date',
   renew: 'Renew',
   renewNamed: 'Renew {{name}}',
   renewalBlockers: {
     not_due: 'Renewal opens closer to the expiry date.',
-    suspended: "A suspended licence can't be renewed. Contact Economy and tourism.",
+    suspended: "A suspended licence can't be renewed. Contact the economy and tourism agency.",
     lease_expired: 'To renew, first register a valid tenancy contract for the premises.',
   },
   emptyTitle: 'No licences in your name',

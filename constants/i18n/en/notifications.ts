@@ -24,7 +24,7 @@ export const notifications = {
     title: 'Notification settings',
     phoneSection: 'On this phone',
     accountSection: 'For your account',
-    hint: 'What you turn off still reaches your inbox, without an alert. Amounts never appear on the lock screen.',
+    hint: 'What you turn off still reaches your Inbox, without an alert. Amounts never appear on the lock screen.',
     alwaysOn: 'Always on',
     flightsHint: 'Follow a flight to get its updates',
     prayersHint: 'Choose a reminder for each prayer',

@@ -11,7 +11,6 @@ export const parking = {
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',
   starts: 'Starts',
-  now: 'Now',
   ends: 'Ends',
   price: 'Price',
   freeHoursNote: 'Free hours are never charged: your time pauses until paid hours resume.',
@@ -23,6 +22,6 @@ export const parking = {
   paidUntilTime: 'Paid until {{time}}',
   extend: 'Extend',
   extendSession: 'Extend parking for {{plate, ltr}} in zone {{zone, ltr}}',
-  reminderNote: "We'll remind you {{duration}} before your time runs out.",
+  reminderNote: 'We will remind you {{duration}} before your time runs out.',
   reminderTitle: 'Your parking in zone {{zone, ltr}} ends at {{endsAt, time}}',
 } as const;

@@ -22,10 +22,9 @@ export const payments = {
   card: {
     title: 'Card details',
     number: 'Card number',
-    expiry: 'Expiry date',
     expiryPlaceholder: 'MM/YY',
     expiryInvalid: 'Enter the month and year, such as 08/29',
-    expired: 'This card has expired',
+    expired: 'This card has expired. Try another.',
     cvc: 'Security code',
     cvcOnBack: 'Enter the 3 digits on the back of your card',
     cvcOnFront: 'Enter the 4 digits on the front of your card',
@@ -44,12 +43,14 @@ export const payments = {
   failures: {
     card_declined: 'Your bank declined this card. You were not charged. Try another card.',
     card_expired: 'This card has expired. You were not charged. Try another card.',
-    insufficient_funds: 'This card does not have enough funds. You were not charged.',
+    insufficient_funds:
+      'This card does not have enough funds. You were not charged. Try another card.',
     item_already_paid: '$t(errors.item_already_paid)',
     amount_changed: '$t(errors.amount_changed)',
-    item_unavailable: 'The agency can no longer accept this item. You were not charged.',
+    item_unavailable:
+      'The agency can no longer accept this item. You were not charged. Go back to check its status.',
     agency_rejected: 'The agency could not take this payment, so it was refunded in full.',
-    not_processed: 'The payment did not go through, and you were not charged.',
+    not_processed: 'The payment did not go through, and you were not charged. Try again.',
   },
   statusTitles: {
     succeeded: 'Payment complete',
@@ -60,7 +61,6 @@ export const payments = {
   receipt: {
     number: 'Receipt number',
     paidOn: 'Paid on',
-    date: 'Date',
     card: 'Card',
     cardEnding: '{{brand}} ending {{last4}}',
     newBalance: 'New balance',
@@ -85,7 +85,6 @@ export const payments = {
   },
   amount: {
     presets: 'Suggested amounts',
-    label: 'Amount',
     range: 'From {{minimumFils, amount}} to {{maximumFils, amount}}',
     rangeInSteps:
       'From {{minimumFils, amount}} to {{maximumFils, amount}}, in steps of {{stepFils, amount}}',

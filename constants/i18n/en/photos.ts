@@ -6,5 +6,5 @@ export const photos = {
   remove: 'Remove photo',
   camera_denied: 'Liwan needs permission to use your camera.',
   camera_failed: "The camera couldn't open. Choose a saved photo instead.",
-  unreadable: "This file isn't a photo we can open, or it is too large. Choose another.",
+  unreadable: 'This file is not a photo we can open, or it is too large. Choose another.',
 } as const;

@@ -4,7 +4,7 @@ export const profile = {
   unnamedTitle: 'Your account',
   memberSince: 'With Liwan since {{month}}',
   notAdded: 'Not added yet',
-  nationalId: 'National ID',
+  nationalId: 'Emirates ID',
   verified: 'Verified',
   sections: {
     personalDetails: 'Personal details',

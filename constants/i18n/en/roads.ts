@@ -5,7 +5,7 @@ export const roads = {
   currentStreet: 'Nearest to you',
   streets: 'Streets',
   updateLocation: 'Update my location',
-  locationExplanation: 'Liwan uses your location to find the street you are on. It is not stored.',
+  locationExplanation: 'Share your location to find the street you are on. We do not keep it.',
   followSigns: 'In km/h. Always follow the signs on the road.',
   noStreetNearby: 'We have no speed limit for where you are. Search for a street instead.',
   noStreetsTitle: 'No streets found',

@@ -7,7 +7,7 @@ export const states = {
   failed: "Couldn't load this",
   notRefreshed: "Couldn't refresh",
   lastUpdated: '{{reason}}. Last updated {{time}}',
-  notFoundTitle: "This page isn't here",
+  notFoundTitle: 'Page not found',
   notFoundMessage: 'The link may be out of date. Every service is on Home.',
   goHome: 'Go to Home',
   crashTitle: 'Something went wrong',

@@ -12,11 +12,11 @@ export const submissions = {
   confirmDiscard: 'Discard draft',
   sent: 'Sent. Your number is {{number, ltr}}',
   sentOn: 'Sent on',
-  updatedOn: 'Last update',
+  updatedOn: 'Last updated',
   content: 'What you sent',
   statuses: {
     submitted: 'Submitted',
-    in_review: 'In review',
+    in_review: 'Under review',
     resolved: 'Resolved',
     closed: 'Closed',
     open: 'Open',

@@ -1,5 +1,5 @@
 export const tradeNames = {
-  title: 'Trade names',
+  title: 'Trade name reservation',
   reserve: 'Reserve a trade name',
   emptyTitle: 'No reserved names yet',
   introduction: 'Checking a name is free. You pay only to reserve one that is available.',
@@ -14,12 +14,12 @@ export const tradeNames = {
   check: 'Check name',
   available: 'This name is available',
   fee: 'Reservation fee',
-  holdPeriod: 'Held for',
+  holdPeriod: 'Reserved for',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   checkout: 'Reserve · {{amountFils, amount}}',
   number: 'Reservation number',
-  heldUntil: 'Held until',
+  heldUntil: 'Reserved until',
   reason: 'Reason',
   status: {
     pending: 'Under review',

@@ -1,10 +1,11 @@
 export const vehicles = {
-  title: 'My vehicles',
+  title: 'Vehicle renewal',
+  listTitle: 'My vehicles',
   detailsTitle: 'Vehicle',
   emptyTitle: 'No vehicles yet',
   emptyMessage: 'Add a vehicle to renew its registration and hear about new fines.',
   add: 'Add a vehicle',
-  addIntroduction: "You'll find these details on the vehicle's registration card.",
+  addIntroduction: "These details are on the vehicle's registration card.",
   submit: 'Verify and add',
   added: 'Vehicle added',
   emirate: 'Emirate',
@@ -35,10 +36,13 @@ export const vehicles = {
   blockersTitle: 'Before you can renew',
   blockers: {
     too_early: {
-      title: "It's too early to renew",
+      title: 'It is too early to renew',
       message: 'Renewal opens on {{earliestDate, date}}.',
     },
-    open_fines: { title: 'Pay the open fines', message: 'This vehicle has unpaid traffic fines.' },
+    open_fines: {
+      title: 'Pay the unpaid fines',
+      message: 'This vehicle has unpaid traffic fines.',
+    },
     test_required: {
       title: 'Find a testing centre',
       message: 'This vehicle must pass a technical test.',

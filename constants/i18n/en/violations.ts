@@ -17,7 +17,7 @@ export const violations = {
     other: 'Other',
   },
   location: 'Where was it?',
-  locationReason: 'Your location places the pin for you.',
+  locationReason: 'Share your location to place the pin where you are.',
   locationRequired: 'Search for an address or tap the map',
   pin: 'Place of the violation',
   placePin: 'Tap the map to place the pin',

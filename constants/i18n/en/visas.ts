@@ -5,16 +5,14 @@ export const visas = {
   types: { residency: 'Residency visa', entry_permit: 'Entry permit' },
   statuses: { active: 'Active', expired: 'Expired', cancelled: 'Cancelled' },
   fileNumber: 'File number',
-  expiry: 'Expiry date',
   emptyTitles: { self: 'No visas in your name', dependant: 'You sponsor no dependants' },
   emptyMessage: 'If you have applied for a visa or permit, track it by its file number.',
-  trackApplication: 'Track an application',
+  trackApplication: 'Track a visa application',
   tracking: {
     formatHint: '3 digits, the year, then 7 digits',
-    submit: 'Track',
     recent: 'Applications you track',
     emptyTitle: 'See where an application stands',
-    emptyMessage: 'The file number is on your application receipt. No national ID is needed.',
+    emptyMessage: 'The file number is on your application receipt. No Emirates ID is needed.',
     progress: 'Progress',
     willNotify: 'We will notify you when the status changes.',
     statuses: {

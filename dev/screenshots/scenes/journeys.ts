@@ -18,7 +18,7 @@ const scenes: Scene[] = [
       await fillField(page, t('journeys.search'), 'Gold');
       await pressButton(page, /Gold Souq|سوق الذهب/);
       await page.getByLabel(t('journeys.leave')).selectOption({ index: 2 });
-      await page.getByLabel(t('journeys.time')).selectOption({ index: 20 });
+      await page.getByLabel(t('common.time')).selectOption({ index: 20 });
     },
   },
   { name: 'metro-map', route: '/metro-map' },

@@ -10,7 +10,7 @@ const scenes: Scene[] = [
       await page.getByRole('radio', { name: t('licences.views.lookup') }).click();
       await fillField(page, t('licences.number'), '748816');
       await pressButton(page, t('licences.lookup.submit'));
-      await page.getByText(t('licences.expiry')).waitFor();
+      await page.getByText(t('common.expiryDate')).waitFor();
     },
   },
 ];

@@ -37,7 +37,7 @@ const scenes: Scene[] = [
     route: '/top-ups/toll',
     user: RESIDENT,
     async interact({ page, t }) {
-      await fillField(page, t('payments.amount.label'), '75');
+      await fillField(page, t('common.amount'), '75');
       await pressButton(page, t('topUps.topUp'));
     },
   },
@@ -47,7 +47,7 @@ const scenes: Scene[] = [
     user: createUserWithFareCards,
     async interact(context) {
       const { page, t } = context;
-      await fillField(page, t('payments.amount.label'), '35');
+      await fillField(page, t('common.amount'), '35');
       await pressButton(page, t('topUps.topUp'));
       await payByCard(context, 3500);
       await page.getByText(t('payments.receipt.number')).waitFor();

@@ -13,7 +13,7 @@ export const AREAS: Area[] = [
   { id: 'bur_dubai', name: { ar: 'بر دبي', en: 'Bur Dubai' }, lat: 25.2604, lng: 55.2989 },
   { id: 'al_karama', name: { ar: 'الكرامة', en: 'Al Karama' }, lat: 25.24, lng: 55.3011 },
   { id: 'oud_metha', name: { ar: 'عود ميثاء', en: 'Oud Metha' }, lat: 25.2369, lng: 55.3142 },
-  { id: 'mankhool', name: { ar: 'منخول', en: 'Mankhool' }, lat: 25.2461, lng: 55.2922 },
+  { id: 'mankhool', name: { ar: 'المنخول', en: 'Mankhool' }, lat: 25.2461, lng: 55.2922 },
   { id: 'al_satwa', name: { ar: 'السطوة', en: 'Al Satwa' }, lat: 25.2219, lng: 55.2746 },
   { id: 'zaabeel', name: { ar: 'زعبيل', en: "Za'abeel" }, lat: 25.2254, lng: 55.305 },
   {

@@ -3,14 +3,14 @@ delete Intl.PluralRules;
 const { LOCALES } = require('@/services/locale');
 
 it.each([
-  [0, 'ادفع 0 فاتورة'],
-  [1, 'ادفع فاتورة واحدة'],
-  [2, 'ادفع فاتورتين'],
-  [3, 'ادفع 3 فواتير'],
-  [11, 'ادفع 11 فاتورةً'],
-  [100, 'ادفع 100 فاتورة'],
+  [0, 'دون تبديل'],
+  [1, 'تبديل واحد'],
+  [2, 'تبديلان'],
+  [3, '3 تبديلات'],
+  [11, '11 تبديلًا'],
+  [100, '100 تبديل'],
 ])('uses the Arabic plural form for %i', (count, expected) => {
-  expect(LOCALES.ar.t('bills.pay', { count, totalFils: 100 })).toBe(`${expected} · 1.00 د.إ`);
+  expect(LOCALES.ar.t('journeys.transfers', { count })).toBe(expected);
 });
 
 it.each([

@@ -12,7 +12,7 @@ export const FOUNDATION_FIXTURES: Record<Foundation['id'], Omit<Foundation, 'id'
       {
         name: { ar: 'السلال الغذائية', en: 'Food parcels' },
         summary: {
-          ar: 'مؤونة شهر كامل للأسر محدودة الدخل',
+          ar: 'مؤونة شهر كامل للأسر المحدودة الدخل',
           en: "A month's groceries for low-income families",
         },
       },
@@ -35,7 +35,7 @@ export const FOUNDATION_FIXTURES: Record<Foundation['id'], Omit<Foundation, 'id'
   },
   charity_b: {
     mission: {
-      ar: 'تتيح التعليم للأيتام وأبناء الأسر محدودة الدخل حتى التخرّج.',
+      ar: 'تتيح التعليم للأيتام وأبناء الأسر المحدودة الدخل حتى التخرّج.',
       en: 'Keeps orphans and children of low-income families in education until they graduate.',
     },
     programmes: [
@@ -49,7 +49,7 @@ export const FOUNDATION_FIXTURES: Record<Foundation['id'], Omit<Foundation, 'id'
       {
         name: { ar: 'كفالة الأيتام', en: 'Orphan sponsorship' },
         summary: {
-          ar: 'مخصصات شهرية ورعاية حتى سن الثامنة عشرة',
+          ar: 'مخصصات شهرية وإرشاد حتى سن الثامنة عشرة',
           en: 'A monthly allowance and a mentor until age 18',
         },
       },

@@ -39,7 +39,7 @@ const FACILITY_PROFILES = [
     facilityCount: 16,
     minSpecialtyCount: 1,
     nameTemplate: { ar: 'عيادة {}', en: '{} Clinic' },
-    openingHours: { ar: 'عدا الأحد، من 9 ص إلى 7 م', en: 'Mon to Sat, 9 AM to 7 PM' },
+    openingHours: { ar: 'يوميًا عدا الأحد، من 9 ص إلى 7 م', en: 'Mon to Sat, 9 AM to 7 PM' },
   },
 ] as const;
 

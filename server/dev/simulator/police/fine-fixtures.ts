@@ -40,7 +40,7 @@ export const FINE_FIXTURES: FineFixture[] = [
     amountFils: 60_000,
     ageDays: 6,
     offence: { ar: 'القيادة في مسار الحافلات', en: 'Driving in a bus lane' },
-    location: { ar: 'شارع خالد بن الوليد', en: 'Khalid Bin Al Waleed Road' },
+    location: { ar: 'شارع خالد بن الوليد', en: 'Khalid bin Al Waleed Road' },
   },
   {
     emirate: 'dubai',

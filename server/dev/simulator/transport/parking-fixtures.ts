@@ -27,7 +27,7 @@ export const PARKING_ZONES = new Map<string, ParkingZone>([
   [
     '118MS',
     {
-      name: { ar: 'مواقف نايف متعددة الطوابق', en: 'Naif multi-storey car park' },
+      name: { ar: 'مواقف نايف المتعددة الطوابق', en: 'Naif multi-storey car park' },
       priceFilsByMinutes: MULTI_STOREY_TARIFF,
       isAlwaysPaid: true,
     },

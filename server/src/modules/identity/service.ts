@@ -19,7 +19,7 @@ const IDENTITY_MOVED_TEXT: NotificationText = {
   title: { ar: 'وُثّقت هويتك في حساب آخر', en: 'Your ID was verified on another account' },
   body: {
     ar: 'أزلنا سجلاتك الرسمية من هذا الحساب. إن لم تكن أنت من فعل ذلك، فوثّق هويتك من جديد وتواصل مع جهة الهوية والإقامة.',
-    en: 'We removed your official records from this account. If this was not you, verify your ID again and contact Identity and residency.',
+    en: 'We removed your official records from this account. If this was not you, verify your ID again and contact the identity agency.',
   },
 };
 

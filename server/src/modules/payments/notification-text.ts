@@ -20,7 +20,7 @@ export function formatPaymentNotification(
       };
     case 'failed':
       return {
-        title: { ar: 'لم يكتمل الدفع', en: 'Payment not completed' },
+        title: { ar: 'لم يكتمل الدفع', en: 'Payment failed' },
         body: {
           ar: `لم يُخصم مبلغ ${total.ar} من بطاقتك.`,
           en: `Your card was not charged ${total.en}.`,
@@ -28,7 +28,7 @@ export function formatPaymentNotification(
       };
     case 'refunded':
       return {
-        title: { ar: 'أُعيد المبلغ', en: 'Payment refunded' },
+        title: { ar: 'تم استرداد المبلغ', en: 'Payment refunded' },
         body: {
           ar: `أُعيد مبلغ ${total.ar} إلى بطاقتك.`,
           en: `${total.en} was returned to your card.`,

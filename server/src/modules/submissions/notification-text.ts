@@ -5,13 +5,13 @@ import type { StatusChange } from './gateway.js';
 import type { SubmissionStatus } from './schemas.js';
 
 const TITLES = {
-  ticket: { ar: 'تحديث على تذكرتك', en: 'Your ticket was updated' },
-  maintenance: { ar: 'تحديث على طلب الصيانة', en: 'Your maintenance request was updated' },
+  ticket: { ar: 'تحديث بشأن تذكرتك', en: 'Your ticket was updated' },
+  maintenance: { ar: 'تحديث بشأن طلب الصيانة', en: 'Your maintenance request was updated' },
 };
 
 const STATUS_NAMES: Record<SubmissionStatus, LocalizedText> = {
   submitted: { ar: 'تم الإرسال', en: 'submitted' },
-  in_review: { ar: 'قيد المراجعة', en: 'in review' },
+  in_review: { ar: 'قيد المراجعة', en: 'under review' },
   resolved: { ar: 'تمت المعالجة', en: 'resolved' },
   closed: { ar: 'تم الإغلاق', en: 'closed' },
   open: { ar: 'مفتوح', en: 'open' },

@@ -9,7 +9,7 @@ import { visaApplicationStatusChanged } from './gateway.js';
 import type { VisaApplicationStatus } from './schemas.js';
 
 const STATUS_TEXTS: Record<VisaApplicationStatus, LocalizedText> = {
-  submitted: { ar: 'تم استلامه', en: 'was received' },
+  submitted: { ar: 'تم تقديمه', en: 'was submitted' },
   under_review: { ar: 'قيد المراجعة', en: 'is under review' },
   documents_required: { ar: 'يحتاج إلى مستندات إضافية', en: 'needs more documents' },
   approved: { ar: 'تمت الموافقة عليه', en: 'was approved' },
@@ -19,7 +19,7 @@ const STATUS_TEXTS: Record<VisaApplicationStatus, LocalizedText> = {
 
 function formatVisaNotification(number: string, status: VisaApplicationStatus): NotificationText {
   return {
-    title: { ar: 'تحديث على طلب تتابعه', en: 'Update on an application you track' },
+    title: { ar: 'تحديث بشأن طلب تتابعه', en: 'Update on an application you track' },
     body: {
       ar: `طلب التأشيرة ${isolateLeftToRight(number)} ${STATUS_TEXTS[status].ar}.`,
       en: `Visa application ${number} ${STATUS_TEXTS[status].en}.`,
