@@ -2,7 +2,6 @@ import type { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { APP_VERSION } from '@/constants/config';
@@ -39,8 +38,13 @@ export class OfflineCache {
     this.savingController.abort();
   }
 
+  /** The library's own subscription would rewrite the whole cache after every push poll. */
   private startSaving(options: PersistQueryClientOptions): void {
-    const unsubscribe = persistQueryClientSubscribe(options);
+    const unsubscribe = this.queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if ((type === 'updated' || type === 'removed') && !query.meta?.isTransient) {
+        void persistQueryClientSave(options);
+      }
+    });
     this.savingController.signal.addEventListener('abort', unsubscribe);
   }
 

@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { payThroughApi } from '@/dev/backend/payments';
 import { TEST_CARD_NUMBERS } from '@/server/dev/test-cards';
-import { backend, launchApp, waitUntilCached } from '../support/app';
+import { backend, launchApp } from '../support/app';
 import { setOnline } from '../support/network';
 import { pressButton } from '../support/user-actions';
 
@@ -48,7 +49,10 @@ describe('the history', () => {
 
     fireEvent(firstAmount, 'endReached');
 
-    await waitUntilCached(oldestPayment.id);
+    // Without a native layout, the list mounts only its first rows.
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(FlatList).props.data.at(-1).id).toBe(oldestPayment.id),
+    );
   });
 
   it('opens a receipt offline', async () => {
