@@ -38,12 +38,16 @@ export function RowList<Item>({
   footer,
 }: RowListProps<Item>): ReactElement {
   const { tw, colors } = useTheme();
-  const sectionTitles = items.map((item) => getSectionTitle?.(item) ?? '');
+
+  function getSectionTitleAt(index: number): string | undefined {
+    const item = items[index];
+    return item === undefined ? undefined : (getSectionTitle?.(item) ?? '');
+  }
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
-    const sectionTitle = sectionTitles[index];
-    const isFirst = sectionTitle !== sectionTitles[index - 1];
-    const isLast = sectionTitle !== sectionTitles[index + 1];
+    const sectionTitle = getSectionTitleAt(index);
+    const isFirst = sectionTitle !== getSectionTitleAt(index - 1);
+    const isLast = sectionTitle !== getSectionTitleAt(index + 1);
     const groupedClassNames = [
       'overflow-hidden border border-border bg-surface',
       isFirst ? 'rounded-t-card' : 'border-t-0',
