@@ -1,5 +1,8 @@
 import { join } from 'node:path';
+import { refreshRecords } from '../src/modules/deadlines/refresh-records.js';
+import { createSingleUserRange } from '../src/modules/deadlines/user-ranges.js';
 import { hashNationalId } from '../src/modules/identity/service.js';
+import { sendReminders } from '../src/modules/reminders/service.js';
 import { importModules } from '../src/utils/import-modules.js';
 import { deriveRecordId } from '../src/utils/record-id.js';
 import type { DevStack } from './stack.js';
@@ -41,5 +44,11 @@ export async function seedTestLogins(stack: DevStack): Promise<void> {
     /\.ts$/,
   )) {
     await seed(stack);
+  }
+
+  // The work of the daily jobs, so that deadlines and reminders exist at any hour.
+  for (const userRange of users.map(({ id }) => createSingleUserRange(id))) {
+    await refreshRecords(stack.app.dependencies, userRange);
+    await sendReminders(stack.app.dependencies, userRange);
   }
 }

@@ -9,6 +9,5 @@ CREATE TABLE doses (
   due_date DATE NOT NULL,
   given_date DATE NULL,
   PRIMARY KEY (child_id, id),
-  KEY doses_pending (given_date, due_date),
   CONSTRAINT doses_child FOREIGN KEY (child_id) REFERENCES children (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -10,6 +10,5 @@ CREATE TABLE visas (
   expiry DATE NOT NULL,
   updated_at DATETIME(3) NOT NULL,
   PRIMARY KEY (user_id, id),
-  KEY visas_expiry (expiry),
   CONSTRAINT visas_user FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -10,6 +10,5 @@ CREATE TABLE tenancy_contracts (
   end_date DATE NOT NULL,
   updated_at DATETIME(3) NOT NULL,
   PRIMARY KEY (user_id, id),
-  KEY tenancy_contracts_end_date (end_date),
   CONSTRAINT tenancy_contracts_user FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -10,6 +10,5 @@ CREATE TABLE licences (
   updated_at DATETIME(3) NOT NULL,
   PRIMARY KEY (user_id, id),
   KEY licences_number (number),
-  KEY licences_expiry (expiry),
   CONSTRAINT licences_user FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

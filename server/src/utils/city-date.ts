@@ -1,7 +1,7 @@
 import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { addMilliseconds, HOUR_MS } from './time.js';
+import { addMilliseconds, DAY_MS, HOUR_MS } from './time.js';
 
 /** Asia/Dubai has no daylight saving time. */
 const CITY_UTC_OFFSET_MS = 4 * HOUR_MS;
@@ -26,6 +26,11 @@ export function getMonthOfDate(date: string): string {
 
 export function addDaysToDate(date: string, dayCount: number): string {
   return formatUtcDate(addDays(new UTCDate(date), dayCount));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** A day that the target month lacks becomes that month's last day. */

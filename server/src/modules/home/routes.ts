@@ -5,7 +5,7 @@ import { Home } from './schemas.js';
 import { getUserSummary, GUEST_SUMMARY } from './user-summary.js';
 
 const homeRoutes: FastifyPluginAsyncTypebox = async (app) => {
-  const { database, agencyGateway, clock, config } = app.dependencies;
+  const { agencyGateway, clock, config } = app.dependencies;
   const snapshot = new CitySnapshot(app.dependencies);
 
   app.jobs.add({
@@ -35,7 +35,7 @@ const homeRoutes: FastifyPluginAsyncTypebox = async (app) => {
     async ({ session }) => {
       const now = clock.now();
       return {
-        ...(session ? await getUserSummary(database, session.userId) : GUEST_SUMMARY),
+        ...(session ? await getUserSummary(app.dependencies, session.userId) : GUEST_SUMMARY),
         prayerDays: snapshot.listPrayerDays(now),
         weather: snapshot.getWeather(now),
         unavailableAgencies: agencyGateway.listUnavailableAgencies(),

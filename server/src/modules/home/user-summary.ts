@@ -1,36 +1,59 @@
 import type { Database } from '../../database/database.js';
-import { listUserBills } from '../bills/repository.js';
-import { listLinkedAccounts } from '../linked-accounts/repository.js';
-import { countUnreadNotifications } from '../notifications/repository.js';
+import type { Dependencies } from '../../dependencies.js';
+import { convertToDeadline, listUserDeadlineRows } from '../deadlines/service.js';
+import { extractDebts } from '../debts/service.js';
 import { getUser } from '../profile/repository.js';
-import type { Home } from './schemas.js';
+import { HOME_DEADLINE_COUNT, type Home } from './schemas.js';
 
-type UserSummary = Pick<
-  Home,
-  'user' | 'totalDueFils' | 'dueBillCount' | 'linkedAccountCount' | 'unreadCount'
->;
+type RecordCounts = Pick<Home, 'linkedAccountCount' | 'unreadCount'>;
+type UserSummary = RecordCounts &
+  Pick<Home, 'user' | 'totalDueFils' | 'dueBillCount' | 'dueFineCount' | 'deadlines'>;
 
 export const GUEST_SUMMARY: UserSummary = {
   user: null,
   totalDueFils: 0,
   dueBillCount: 0,
+  dueFineCount: 0,
+  deadlines: [],
   linkedAccountCount: 0,
   unreadCount: 0,
 };
 
-export async function getUserSummary(database: Database, userId: string): Promise<UserSummary> {
-  const [user, bills, linkedAccounts, unreadCount] = await Promise.all([
-    getUser(database, userId),
-    listUserBills(database, userId),
-    listLinkedAccounts(database, userId),
-    countUnreadNotifications(database, userId),
+function countUserRecords(database: Database, userId: string): Promise<RecordCounts> {
+  const rowCount = database.fn.countAll<number>().as('rowCount');
+  return database
+    .selectNoFrom(({ selectFrom }) => [
+      selectFrom('linkedAccounts')
+        .select(rowCount)
+        .where('userId', '=', userId)
+        .$asScalar()
+        .as('linkedAccountCount'),
+      selectFrom('notifications')
+        .select(rowCount)
+        .where('userId', '=', userId)
+        .where('readAt', 'is', null)
+        .$asScalar()
+        .as('unreadCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function getUserSummary(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<UserSummary> {
+  const [user, recordCounts, deadlineRows] = await Promise.all([
+    getUser(dependencies.database, userId),
+    countUserRecords(dependencies.database, userId),
+    listUserDeadlineRows(dependencies, userId),
   ]);
-  const dueBills = bills.filter((bill) => bill.amountDueFils > 0);
+  const debts = extractDebts(deadlineRows);
   return {
     user,
-    totalDueFils: dueBills.reduce((sum, bill) => sum + bill.amountDueFils, 0),
-    dueBillCount: dueBills.length,
-    linkedAccountCount: linkedAccounts.length,
-    unreadCount,
+    ...recordCounts,
+    totalDueFils: debts.reduce((sum, debt) => sum + debt.amountFils, 0),
+    dueBillCount: debts.filter(({ kind }) => kind === 'bill').length,
+    dueFineCount: debts.filter(({ kind }) => kind === 'fine').length,
+    deadlines: deadlineRows.slice(0, HOME_DEADLINE_COUNT).map(convertToDeadline),
   };
 }

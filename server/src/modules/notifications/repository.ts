@@ -22,19 +22,6 @@ export async function listNotifications(
   return { items, nextCursor };
 }
 
-export async function countUnreadNotifications(
-  database: Database,
-  userId: string,
-): Promise<number> {
-  const { unreadCount } = await database
-    .selectFrom('notifications')
-    .select(database.fn.countAll<number>().as('unreadCount'))
-    .where('userId', '=', userId)
-    .where('readAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return unreadCount;
-}
-
 export async function markNotificationRead(
   database: Database,
   userId: string,

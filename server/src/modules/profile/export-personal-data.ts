@@ -14,6 +14,7 @@ const USER_TABLES = [
   'payments',
   'pushTokens',
   'quotes',
+  'sentReminders',
   'sessions',
   'submissions',
   'tenancyContracts',

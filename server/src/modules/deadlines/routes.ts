@@ -1,0 +1,25 @@
+import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { getSession } from '../../plugins/authentication.js';
+import { ListOf } from '../../schemas/builders.js';
+import { Deadline } from './schemas.js';
+import { convertToDeadline, listUserDeadlineRows } from './service.js';
+
+const deadlineRoutes: FastifyPluginAsyncTypebox = async (app) => {
+  app.get(
+    '/deadlines',
+    {
+      schema: {
+        operationId: 'listDeadlines',
+        tags: ['deadlines'],
+        summary: "List the user's deadlines, soonest first, without calling an agency",
+        response: { 200: ListOf(Deadline) },
+      },
+    },
+    async (request) => {
+      const rows = await listUserDeadlineRows(app.dependencies, getSession(request).userId);
+      return { items: rows.map(convertToDeadline) };
+    },
+  );
+};
+
+export default deadlineRoutes;
