@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import type { Schema } from '@/types/api';
+import { getDeadlineRoute } from './deadlines';
 
 type RecordReference = Pick<Schema<'Notification'>, 'kind' | 'recordId'>;
 
@@ -7,6 +8,12 @@ type RecordReference = Pick<Schema<'Notification'>, 'kind' | 'recordId'>;
 function getFlightRoute(recordId: string): Href & string {
   const [direction, number] = recordId.split(':');
   return `/flights/${direction}s?number=${number}`;
+}
+
+/** A reminder's recordId is its deadline's type and target: "fine:dubai:K 48213". */
+function getReminderRoute(recordId: string): Href & string {
+  const [deadlineType = '', ...targetParts] = recordId.split(':');
+  return getDeadlineRoute(deadlineType, targetParts.join(':'));
 }
 
 /** The screen that a tap on a notification or push opens. */
@@ -17,6 +24,16 @@ export function getRecordRoute({ kind, recordId }: RecordReference): Href & stri
       return `/payments/${id}`;
     case 'bill':
       return '/bills';
+    case 'fine':
+      return `/vehicles/${id}`;
+    case 'ticket':
+      return `/feedback/${id}`;
+    case 'maintenance':
+      return `/maintenance/${id}`;
+    case 'trade_name':
+      return '/trade-names';
+    case 'visa_application':
+      return `/visa-tracking?number=${id}`;
     case 'flight':
       return getFlightRoute(recordId ?? '');
     case 'accident':
@@ -24,7 +41,7 @@ export function getRecordRoute({ kind, recordId }: RecordReference): Href & stri
     case 'security':
       return '/account/devices';
     case 'deadline':
-      return '/';
+      return getReminderRoute(recordId ?? '');
     // A newer server can send a kind that this version does not know.
     default:
       return '/inbox';

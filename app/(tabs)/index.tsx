@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CategoryGrid } from '@/components/catalog/CategoryGrid';
 import { HeaderCard } from '@/components/home/HeaderCard';
 import { QuickActions } from '@/components/home/QuickActions';
+import { UrgentDeadlines } from '@/components/home/UrgentDeadlines';
 import { PendingPaymentNotice } from '@/components/payments/PendingPaymentNotice';
 import { StaleDataNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +16,8 @@ import { preferencesStore } from '@/stores/preferences-store';
 
 export default function HomeScreen(): ReactElement {
   const { t } = useLocale();
-  const homeQuery = useHome();
+  // Other screens refresh the records behind Home, so a return to this tab refetches stale data.
+  const homeQuery = useHome({ isEnabled: useIsFocused() });
   const hasCompletedOnboarding = useStore(
     preferencesStore,
     (state) => state.hasCompletedOnboarding,
@@ -29,6 +32,7 @@ export default function HomeScreen(): ReactElement {
       <PendingPaymentNotice />
       <StaleDataNotice query={homeQuery} />
       <QuickActions />
+      <UrgentDeadlines deadlines={homeQuery.data?.deadlines ?? []} />
       <SectionTitle title={t('home.services')} />
       <CategoryGrid />
     </Screen>

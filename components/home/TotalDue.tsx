@@ -11,6 +11,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 import { openLinkAccountForm } from '@/services/navigation';
 import type { Schema } from '@/types/api';
+import { joinDetails } from '@/utils/characters';
 
 const ROW_CLASS_NAME = 'flex-row flex-wrap items-center gap-3 border-t border-border pt-3';
 
@@ -67,7 +68,11 @@ export function TotalDue({ home }: { home: Schema<'Home'> | undefined }): ReactE
       <View style={tw(ROW_CLASS_NAME, 'justify-between')}>
         <View accessible style={tw('shrink')}>
           <Typography variant="caption" color="textMuted">
-            {t('home.totalDue', { count: home.dueBillCount })}
+            {joinDetails(
+              t('home.totalDue'),
+              home.dueBillCount > 0 && t('home.billCount', { count: home.dueBillCount }),
+              home.dueFineCount > 0 && t('home.fineCount', { count: home.dueFineCount }),
+            )}
           </Typography>
           <Typography variant="amount">{formatAmount(home.totalDueFils)}</Typography>
         </View>

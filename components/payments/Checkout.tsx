@@ -12,10 +12,11 @@ import { sumAmountsFils } from '@/utils/checkout-items';
 import { CardSheet } from './CardSheet';
 import { ConfirmingPayment } from './ConfirmingPayment';
 import { PaymentItems } from './PaymentItems';
+import { PaymentItemSelector } from './PaymentItemSelector';
 
 export function Checkout({ paymentId }: { paymentId: string }): ReactElement {
   const { t } = useLocale();
-  const { items, omittedAgencies } = useStore(checkoutStore);
+  const { items, selectableItems, omittedAgencies } = useStore(checkoutStore);
   const { payAction, isConfirming, isConnectionLost, failure } = useCheckout(paymentId);
   const [isSheetOpen, setIsSheetOpen] = useState(true);
   const mustChangeItems = failure?.isRetryable === false;
@@ -30,6 +31,7 @@ export function Checkout({ paymentId }: { paymentId: string }): ReactElement {
           <Button
             icon="credit-card"
             label={t('payments.payByCard')}
+            isDisabled={items.length === 0}
             onPress={() => setIsSheetOpen(true)}
           />
         ) : (
@@ -48,7 +50,11 @@ export function Checkout({ paymentId }: { paymentId: string }): ReactElement {
           message={t('home.leftOut', { agencies: omittedNames })}
         />
       )}
-      <PaymentItems items={items} />
+      {isPayable && selectableItems.length > 1 ? (
+        <PaymentItemSelector />
+      ) : (
+        <PaymentItems items={items} />
+      )}
       <CardSheet
         isOpen={isSheetOpen && isPayable}
         onClose={() => setIsSheetOpen(false)}

@@ -26,6 +26,17 @@ function ItemDetails({ details }: { details: ReceiptDetail[] }): ReactElement | 
   );
 }
 
+export function PaymentTotal({ items }: { items: CheckoutItem[] }): ReactElement {
+  const { tw } = useTheme();
+  const { t, formatAmount } = useLocale();
+  return (
+    <View accessible style={tw('flex-row flex-wrap justify-between gap-x-3 px-3.5 py-2.5')}>
+      <Typography variant="section">{t('payments.total')}</Typography>
+      <Typography variant="section">{formatAmount(sumAmountsFils(items))}</Typography>
+    </View>
+  );
+}
+
 interface PaymentItemsProps<Item> {
   items: Item[];
   /** Returns the rows that follow an item. */
@@ -36,7 +47,6 @@ export function PaymentItems<Item extends CheckoutItem>({
   items,
   listDetails,
 }: PaymentItemsProps<Item>): ReactElement {
-  const { tw } = useTheme();
   const { t, formatAmount } = useLocale();
   return (
     <RowGroup>
@@ -51,10 +61,7 @@ export function PaymentItems<Item extends CheckoutItem>({
           {listDetails && <ItemDetails details={listDetails(item)} />}
         </View>
       ))}
-      <View accessible style={tw('flex-row flex-wrap justify-between gap-x-3 px-3.5 py-2.5')}>
-        <Typography variant="section">{t('payments.total')}</Typography>
-        <Typography variant="section">{formatAmount(sumAmountsFils(items))}</Typography>
-      </View>
+      <PaymentTotal items={items} />
     </RowGroup>
   );
 }

@@ -32,7 +32,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           hasBlur ? 'bg-surface/80' : 'bg-surface/98',
         )}
       >
-        {TAB_NAMES.filter((name) => state.routeNames.includes(name)).map((name) => (
+        {TAB_NAMES.map((name) => (
           <TabButton
             key={name}
             name={name}

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createVehicleOwner } from '@/dev/backend/vehicles';
 import { backend, launchApp, restartApp, setPhoneTime, waitUntilCached } from '../support/app';
-import { createUserWithBill, DUE_DATE } from '../support/bills';
+import { createUserWithBill, DUE_DATE, listPayments } from '../support/bills';
 import { hangRequest, interceptRequests, sentRequests } from '../support/network';
-import { payByCard, pressButton } from '../support/user-actions';
+import { fillCard, payByCard, pressButton, pressControl } from '../support/user-actions';
 
 it('shows the total due, the next prayer and the weather from one read', async () => {
   await launchApp({ user: await createUserWithBill() });
@@ -43,4 +44,80 @@ it('shows nothing due after "Pay all"', async () => {
   await pressButton('Done');
 
   expect(await screen.findByText('Nothing is due right now')).toBeVisible();
+});
+
+describe('with a bill of AED 100.00 and a fine of AED 300.00', () => {
+  async function launchWithDebts(billCount = 1) {
+    const user = await createVehicleOwner(backend);
+    const { plate } = user.vehicle;
+    await backend.callSimulator('POST', '/control/fines', { plate, amountFils: 30_000 });
+    await backend.callApi(user, 'GET', `/fines?plate=${plate}`);
+    const bills = Array(billCount).fill({ amountDueFils: 10_000, dueDate: DUE_DATE });
+    await backend.linkNewAccount(user, 'telecom_b', bills);
+    await launchApp({ user });
+    return user;
+  }
+
+  it('counts both in the total', async () => {
+    await launchWithDebts();
+
+    expect(await screen.findByText('Total due · 1 bill · 1 fine')).toBeVisible();
+    expect(screen.getByText('AED 400.00')).toBeVisible();
+  });
+
+  it('pays both with two taps besides the card, on one receipt', async () => {
+    const user = await launchWithDebts();
+
+    await pressButton('Pay all');
+    await fillCard();
+    await pressButton('Pay AED 400.00');
+
+    expect(await screen.findByText('Receipt number')).toBeVisible();
+    expect(await listPayments(user)).toMatchObject([
+      { status: 'succeeded', items: [{ kind: 'bill' }, { kind: 'fine' }] },
+    ]);
+  });
+
+  it('leaves a deselected item unpaid', async () => {
+    await launchWithDebts();
+    await pressButton('Pay all');
+    await pressButton('Close');
+
+    await pressControl('checkbox', /^Traffic fine/);
+    await pressButton('Pay by card');
+    await payByCard();
+    await pressButton('Done');
+
+    expect(await screen.findByText('Total due · 1 fine')).toBeVisible();
+  });
+
+  it('disables payment when no item is selected', async () => {
+    await launchWithDebts();
+    await pressButton('Pay all');
+    await pressButton('Close');
+
+    await pressControl('checkbox', /^Traffic fine/);
+    await pressControl('checkbox', /^Mawja Mobile/);
+
+    expect(await screen.findByRole('button', { name: 'Pay by card' })).toBeDisabled();
+  });
+
+  it('leaves out and names an unavailable agency', async () => {
+    await launchWithDebts();
+    await backend.setFault('police', 'unavailable');
+
+    await pressButton('Pay all');
+
+    expect(await screen.findByRole('button', { name: 'Pay AED 100.00' })).toBeVisible();
+    expect(screen.getByText(/^Left out.*: Police$/)).toBeVisible();
+  });
+
+  it('selects the 50 most urgent items when there are more', async () => {
+    await launchWithDebts(50);
+
+    await pressButton('Pay all');
+
+    expect(await screen.findByText('Pay AED 5,000.00')).toBeVisible();
+    expect(screen.getByText('Select up to 50 items for one payment')).toBeVisible();
+  });
 });

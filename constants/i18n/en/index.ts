@@ -15,6 +15,7 @@ export { consumption } from './consumption';
 export { courtCases } from './court-cases';
 export { dataExport } from './data-export';
 export { dates } from './dates';
+export { deadlines } from './deadlines';
 export { deviceCalendar } from './device-calendar';
 export { directory } from './directory';
 export { donations } from './donations';

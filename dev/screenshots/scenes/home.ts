@@ -1,7 +1,26 @@
-import { disconnectNetwork, fillField, RESIDENT, type Scene } from '../scene';
+import { disconnectNetwork, fillField, pressButton, RESIDENT, type Scene } from '../scene';
 
 const scenes: Scene[] = [
   { name: 'resident', route: '/', user: RESIDENT },
+  {
+    name: 'pay-all',
+    route: '/',
+    user: RESIDENT,
+    interact: async ({ page, t }) => {
+      await pressButton(page, t('home.payAll'));
+      await page.getByLabel(t('payments.card.number')).waitFor();
+    },
+  },
+  {
+    name: 'pay-all-deselected',
+    route: '/',
+    user: RESIDENT,
+    interact: async ({ page, t }) => {
+      await pressButton(page, t('home.payAll'));
+      await pressButton(page, t('common.close'));
+      await page.getByRole('checkbox').last().click();
+    },
+  },
   { name: 'guest-offline', route: '/', interact: ({ page }) => disconnectNetwork(page) },
   { name: 'category', route: '/categories/utilities' },
   {

@@ -10,7 +10,8 @@ const debtRoutes: FastifyPluginAsyncTypebox = async (app) => {
       schema: {
         operationId: 'listDebts',
         tags: ['debts'],
-        summary: "List the user's open bills and fines, soonest first, as their agencies confirm them",
+        summary:
+          "List the user's open bills and fines, soonest first, as their agencies confirm them",
         description: 'The items of an agency in unavailableAgencies are left out.',
         response: { 200: DebtList },
       },

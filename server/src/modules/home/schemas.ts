@@ -11,10 +11,15 @@ export const HOME_DEADLINE_COUNT = 2;
 export const Home = Type.Object(
   {
     user: Nullable(User),
-    totalDueFils: Type.Integer({ description: "Open bills, and open fines on the user's vehicles." }),
+    totalDueFils: Type.Integer({
+      description: "Open bills, and open fines on the user's vehicles.",
+    }),
     dueBillCount: Type.Integer(),
     dueFineCount: Type.Integer(),
-    deadlines: Type.Array(Deadline, { maxItems: HOME_DEADLINE_COUNT, description: 'The most urgent.' }),
+    deadlines: Type.Array(Deadline, {
+      maxItems: HOME_DEADLINE_COUNT,
+      description: 'The most urgent.',
+    }),
     linkedAccountCount: Type.Integer(),
     unreadCount: Type.Integer(),
     prayerDays: Type.Array(PrayerDay, { description: 'Up to seven days, starting today.' }),

@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 import { issueFine } from '../../../dev/simulator/police/fines.js';
-import { createLinkedBill, createPaymentRequest, payBillElsewhere } from '../../support/payments.js';
+import {
+  createLinkedBill,
+  createPaymentRequest,
+  payBillElsewhere,
+} from '../../support/payments.js';
 import { startTestServer } from '../../support/test-server.js';
 import { createUserWithVehicle } from '../../support/vehicles.js';
 

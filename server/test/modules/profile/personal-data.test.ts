@@ -20,11 +20,15 @@ const server = await startTestServer();
 const { database } = server;
 
 // Any table that these lists omit counts as personal, so a new table is tested by default.
-const NON_PERSONAL_TABLES = ['debtLocks', 'gatewayEventCursor', 'places', 'publicDataVersions'];
+const NON_PERSONAL_TABLES = [
+  'dailyJobCursors',
+  'debtLocks',
+  'gatewayEventCursor',
+  'places',
+  'publicDataVersions',
+];
 /** These hold credentials and counters under HMAC keys, and are not exported. */
 const CREDENTIAL_TABLES = ['rateLimits', 'verificationCodes'];
-/** Reading these stores the agency's records. */
-const IDENTITY_RECORD_ROUTES = ['/visas', '/tenancy-contracts', '/licences'];
 
 /** The columns whose values identify a person, or one of their records. */
 const IDENTIFYING_COLUMN_PATTERN =
@@ -72,9 +76,6 @@ describe('after every test login has exported its data and deleted its account',
       Object.values(TEST_LOGINS).map(({ email }) => server.signIn(email)),
     );
     await createUnseededRecords(users[0]);
-    for (const route of IDENTITY_RECORD_ROUTES) {
-      await Promise.all(users.map((user) => user.get(route)));
-    }
     storedRowCounts = await countPersonalRows();
 
     for (const user of users) {

@@ -41,22 +41,25 @@ it.each([
   ['visa', [30, 7, 1]],
   ['licence', [30, 7, 1]],
   ['tenancy', [100, 30, 7, 1]],
-] as const)('reminds of a %s with %j days left, and on no other day', async (type, expectedDays) => {
-  const initialDaysLeft = expectedDays[0] + 1;
-  const { user } = await createUserWithDeadline(server, type, initialDaysLeft);
-  const dueTimeMs = clock.now().getTime() + initialDaysLeft * DAY_MS;
+] as const)(
+  'reminds of a %s with %j days left, and on no other day',
+  async (type, expectedDays) => {
+    const initialDaysLeft = expectedDays[0] + 1;
+    const { user } = await createUserWithDeadline(server, type, initialDaysLeft);
+    const dueTimeMs = clock.now().getTime() + initialDaysLeft * DAY_MS;
 
-  let reminders = [];
-  for (let daysLeft = initialDaysLeft; daysLeft >= -2; daysLeft -= 1) {
-    await runReminderJob();
-    // A daily request also keeps the session from expiring.
-    reminders = await listReminders(user);
-    clock.advance(DAY_MS);
-  }
+    let reminders = [];
+    for (let daysLeft = initialDaysLeft; daysLeft >= -2; daysLeft -= 1) {
+      await runReminderJob();
+      // A daily request also keeps the session from expiring.
+      reminders = await listReminders(user);
+      clock.advance(DAY_MS);
+    }
 
-  const sentDays = reminders.map(({ createdAt }) => (dueTimeMs - Date.parse(createdAt)) / DAY_MS);
-  expect(sentDays.toReversed()).toEqual(expectedDays);
-});
+    const sentDays = reminders.map(({ createdAt }) => (dueTimeMs - Date.parse(createdAt)) / DAY_MS);
+    expect(sentDays.toReversed()).toEqual(expectedDays);
+  },
+);
 
 it.each([
   ['08:59', 0],
