@@ -7,7 +7,7 @@ import { setOnline } from '../support/network';
 import { payByCard, pressButton, pressControl } from '../support/user-actions';
 
 it('leads from a reminder through the fine and the renewal, which ends the deadline', async () => {
-  const deadlineName = /^Vehicle registration.*K 48213.*In \d days/;
+  const deadlineName = 'Dubai K 48213';
   await launchApp({ user: await backend.signIn(TEST_LOGINS.resident.email) });
   await screen.findByRole('button', { name: deadlineName });
 
@@ -30,13 +30,13 @@ it('leads from a reminder through the fine and the renewal, which ends the deadl
 });
 
 it.each([
-  ['national', /^Sada Telecom bill/, 'checkbox', /AED 341.25/],
-  ['national', /^Vehicle registration.*D 9021/, 'button', 'Renew registration'],
-  ['national', /^Trade licence/, 'button', /^Renew/],
-  ['national', /^Vaccination for Hessa/, 'heading', 'Hessa'],
-  ['national', /^Residency visa/, 'text', 'Maria Santos'],
-  ['national', /^Tenancy contract/, 'text', 'AED 140,000.00'],
-  ['businessOwner', /^Traffic fine.*late/, 'checkbox', /Not keeping a safe distance/],
+  ['national', 'Sada Telecom bill', 'checkbox', /AED 341.25/],
+  ['national', 'Dubai D 9021', 'button', 'Renew registration'],
+  ['national', 'Trade licence', 'button', /^Renew/],
+  ['national', 'Vaccination for Hessa', 'heading', 'Hessa'],
+  ['national', 'Residency visa', 'text', 'Maria Santos'],
+  ['national', 'Tenancy contract', 'text', 'AED 140,000.00'],
+  ['businessOwner', '11 days late', 'checkbox', /Not keeping a safe distance/],
 ])('opens the action of the %s row %s', async (login, rowName, role, name) => {
   await launchApp({ route: '/deadlines', user: await backend.signIn(TEST_LOGINS[login].email) });
 
