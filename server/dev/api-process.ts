@@ -17,8 +17,8 @@ export interface ApiProcessOptions {
 
 export interface ApiProcess {
   url: string;
-  /** Sends `signal`, by default SIGTERM, and resolves when the process has exited. */
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  /** Sends `signal`, by default SIGTERM, and resolves to the exit code, or null if killed. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Runs the production entry on a free loopback port, against the stack's database and simulator. */
@@ -45,6 +45,8 @@ export async function startApiProcess(
       // The simulator does not speak SMTP, so an email fails instead of reaching a mail server.
       SMTP_URL: simulatorUrl.replace('http:', 'smtp:'),
       MAIL_FROM: 'liwan@example.com',
+      // A busy development machine delays the event loop without any overload.
+      MAX_EVENT_LOOP_DELAY_MS: '0',
       ...variables,
     },
   });
@@ -65,9 +67,10 @@ export async function startApiProcess(
     exit.then(([exitCode]) => reject(new Error(`The API exited with code ${exitCode}`)), reject);
   });
 
-  async function stop(signal?: NodeJS.Signals): Promise<void> {
+  async function stop(signal?: NodeJS.Signals): Promise<number | null> {
     child.kill(signal);
     await exit;
+    return child.exitCode;
   }
   return { url, stop };
 }

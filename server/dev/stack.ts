@@ -52,9 +52,6 @@ export function createDevStack(
   };
   const app = buildApp(dependencies, [previewCorsPlugin, createFlightDelayPlugin(simulator)]);
 
-  // A browser keeps unused connections open, which would delay the shutdown by a minute.
-  app.addHook('preClose', async () => app.server.closeAllConnections());
-
   async function close(): Promise<void> {
     // The simulator closes first, which ends the gateway calls that a fault keeps open.
     await runningSimulator.close();

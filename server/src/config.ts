@@ -13,6 +13,7 @@ export const commonVariables = {
   LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], { default: 'info' }),
   GATEWAY_TIMEOUT_MS: Type.Integer({ minimum: 1, default: 10_000 }),
   JOB_INTERVAL_MS: Type.Integer({ minimum: 1, default: 2000 }),
+  MAX_CONCURRENT_REQUESTS: Type.Integer({ minimum: 2, default: 2000 }),
   METRICS_PORT: Type.Optional(Port()),
   MINIMUM_APP_VERSION: Type.String({ pattern: '^\\d+\\.\\d+\\.\\d+$', default: '1.0.0' }),
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
@@ -23,6 +24,7 @@ const AppConfig = Type.Object({
   ...commonVariables,
   HMAC_SECRET: Type.String({ minLength: 32 }),
   CODES_PER_IP_PER_HOUR: Type.Optional(Type.Integer({ minimum: 1 })),
+  MAX_EVENT_LOOP_DELAY_MS: Type.Optional(Type.Integer({ minimum: 0 })),
 });
 export type AppConfig = Static<typeof AppConfig>;
 
@@ -32,7 +34,9 @@ export const ProductionConfig = Type.Object({
   ...AppConfig.properties,
   // The default is high because carrier NAT puts many users behind one address.
   CODES_PER_IP_PER_HOUR: Type.Integer({ minimum: 1, default: 1000 }),
+  MAX_EVENT_LOOP_DELAY_MS: Type.Integer({ minimum: 0, default: 1000 }),
   DATABASE_URL: DatabaseUrl,
+  DATABASE_TIMEOUT_MS: Type.Integer({ minimum: 1, default: 5000 }),
   GATEWAY_URL: Type.String({ pattern: '^https?://' }),
   GATEWAY_API_KEY: Type.String({ minLength: 1 }),
   SMTP_URL: Type.String({ pattern: '^smtps?://' }),

@@ -16,7 +16,7 @@ const SHUTDOWN_MARGIN_MS = 5000;
 async function startServer(): Promise<void> {
   const config = loadConfig(ProductionConfig);
   const logger = createLogger(config.LOG_LEVEL);
-  const database = createDatabase(config.DATABASE_URL);
+  const database = createDatabase(config.DATABASE_URL, config.DATABASE_TIMEOUT_MS);
   const agencyGateway = createHttpAgencyGateway({
     url: config.GATEWAY_URL,
     apiKey: config.GATEWAY_API_KEY,

@@ -1,3 +1,22 @@
+/** Errors without `fatal` that describe the state of the server or the pool, not the statement. */
+const CONNECTION_ERROR_CODES = new Set<unknown>([
+  'POOL_ENQUEUELIMIT',
+  'POOL_TIMEOUT',
+  'PROTOCOL_SEQUENCE_TIMEOUT',
+  'ER_CLIENT_INTERACTION_TIMEOUT',
+  'ER_CON_COUNT_ERROR',
+  'ER_LOCK_WAIT_TIMEOUT',
+  'ER_QUERY_INTERRUPTED',
+  'ER_SERVER_SHUTDOWN',
+  // After a failover, the former primary is read-only.
+  'ER_OPTION_PREVENTS_STATEMENT',
+  'ER_READ_ONLY_MODE',
+]);
+
+export class PoolTimeoutError extends Error {
+  readonly code = 'POOL_TIMEOUT';
+}
+
 function getErrorCode(error: unknown): unknown {
   return error instanceof Error && 'code' in error ? error.code : undefined;
 }
@@ -17,7 +36,8 @@ export function isMissingUserError(error: Error): boolean {
   );
 }
 
-/** mysql2 sets `fatal` on every error that ends or prevents a connection. */
+/** True when the same statement can succeed later, on a new connection. */
 export function isConnectionError(error: unknown): boolean {
-  return error instanceof Error && 'fatal' in error && error.fatal === true;
+  const isFatal = error instanceof Error && 'fatal' in error && error.fatal === true;
+  return isFatal || CONNECTION_ERROR_CODES.has(getErrorCode(error));
 }

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
-import type { Database } from './database.js';
+import { SESSION_TIMEOUT_MS, type Database } from './database.js';
+
+const HEARTBEAT_INTERVAL_MS = SESSION_TIMEOUT_MS / 3;
 
 /**
  * Runs `callback` unless another connection holds the lock `name`. MySQL releases the lock when
@@ -19,9 +21,14 @@ export async function runWithNamedLock(
     if (acquired !== 1) {
       return;
     }
+    // A failed heartbeat means a lost connection, which RELEASE_LOCK reports.
+    const heartbeat = setInterval(() => {
+      sql`SELECT 1`.execute(connection).catch(() => undefined);
+    }, HEARTBEAT_INTERVAL_MS);
     try {
       await callback();
     } finally {
+      clearInterval(heartbeat);
       await sql`SELECT RELEASE_LOCK(${lockName})`.execute(connection);
     }
   });

@@ -13,6 +13,8 @@ export interface AgencyGateway {
   isCircuitOpen(target: GatewayTarget): boolean;
   /** The agencies whose circuit opened recently and has not closed since. */
   listUnavailableAgencies(): AgencyId[];
+  /** Calls `listener` for each call that rejects. */
+  onFailure(listener: (target: GatewayTarget) => void): void;
   close(): Promise<void>;
 }
 

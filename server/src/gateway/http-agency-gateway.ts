@@ -1,6 +1,6 @@
 import { isBrokenCircuitError } from 'cockatiel';
 import type { FastifyBaseLogger } from 'fastify';
-import { AGENCY_IDS } from '../schemas/agencies.js';
+import { AGENCY_IDS, type GatewayTarget } from '../schemas/agencies.js';
 import type { Clock } from '../utils/time.js';
 import { createUnavailableError, type AgencyGateway } from './agency-gateway.js';
 import { CircuitBreakers } from './circuit-breakers.js';
@@ -15,6 +15,7 @@ interface HttpAgencyGatewayOptions extends HttpTransportOptions {
 export function createHttpAgencyGateway(options: HttpAgencyGatewayOptions): AgencyGateway {
   const transport = new HttpTransport(options);
   const breakers = new CircuitBreakers(options.clock);
+  const failureListeners = new Set<(target: GatewayTarget) => void>();
 
   return {
     async call(operation, request) {
@@ -25,11 +26,13 @@ export function createHttpAgencyGateway(options: HttpAgencyGatewayOptions): Agen
         if (!isBrokenCircuitError(error)) {
           options.logger.warn({ err: error, agency, path: operation.path }, 'gateway call failed');
         }
+        failureListeners.forEach((listener) => listener(agency));
         throw createUnavailableError(agency);
       }
     },
     isCircuitOpen: (target) => breakers.isOpen(target),
     listUnavailableAgencies: () => AGENCY_IDS.filter((agency) => breakers.hasRecentOutage(agency)),
+    onFailure: (listener) => failureListeners.add(listener),
     close: () => transport.close(),
   };
 }

@@ -4,6 +4,7 @@ import { isConnectionError, isMissingUserError } from '../database/errors.js';
 import { ApiError } from '../errors/api-error.js';
 import type { ErrorCode } from '../errors/error-codes.js';
 import { PROBLEM_MEDIA_TYPE } from '../errors/problem.js';
+import { createServiceUnavailableError } from '../errors/unavailable.js';
 
 const ERROR_CODE_BY_FASTIFY_STATUS: Record<number, ErrorCode> = {
   413: 'payload_too_large',
@@ -20,7 +21,7 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   }
   request.log.error({ err: error }, 'request failed');
   return isConnectionError(error)
-    ? new ApiError('service_unavailable', 'The database is unreachable')
+    ? createServiceUnavailableError('The database is unreachable or overloaded')
     : new ApiError('internal_error', `Request ${request.id} failed unexpectedly`);
 }
 

@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
+import { bulkhead } from 'cockatiel';
 import fastifyPlugin from 'fastify-plugin';
+import { POOL_SIZE } from '../database/database.js';
 import { runWithNamedLock } from '../database/named-lock.js';
 import type { Dependencies } from '../dependencies.js';
 
@@ -16,8 +18,13 @@ interface Job {
 /** A failed job runs again after at most this delay, whatever its interval. */
 const MAX_RETRY_DELAY_MS = 10_000;
 
+/** Each holds one connection for its lock. The rest of the pool serves statements. */
+const MAX_CONCURRENT_CLUSTER_JOBS = POOL_SIZE / 2;
+
 class JobScheduler {
   private readonly jobs = new Map<string, Job>();
+  private readonly dueTimeMsByName = new Map<string, number>();
+  private readonly clusterJobLimit = bulkhead(MAX_CONCURRENT_CLUSTER_JOBS, Infinity);
   private readonly shutdownController = new AbortController();
   private loops: Promise<void>[] = [];
 
@@ -32,10 +39,22 @@ class JobScheduler {
     this.loops = [...this.jobs.values()].map((job) => this.runRepeatedly(job));
   }
 
-  /** Resolves when the runs in progress have ended. */
-  async stop(): Promise<void> {
+  /** Starts no further run, and signals the runs in progress to end. */
+  stop(): void {
     this.shutdownController.abort();
+  }
+
+  async waitUntilStopped(): Promise<void> {
     await Promise.all(this.loops);
+  }
+
+  /** A run that finds its lock taken counts as completed: the lock's holder reports that lag. */
+  listLags(): { name: string; lagMs: number }[] {
+    const nowMs = this.dependencies.clock.now().getTime();
+    return [...this.dueTimeMsByName].map(([name, dueTimeMs]) => ({
+      name,
+      lagMs: Math.max(0, nowMs - dueTimeMs),
+    }));
   }
 
   async runOnce(name: string): Promise<void> {
@@ -43,20 +62,24 @@ class JobScheduler {
     if (!job) {
       throw new Error(`No job is named ${name}`);
     }
+    const { database } = this.dependencies;
     const runJob = (): Promise<void> => job.run(this.shutdownController.signal);
     await (job.scope === 'cluster'
-      ? runWithNamedLock(this.dependencies.database, name, runJob)
+      ? this.clusterJobLimit.execute(() => runWithNamedLock(database, name, runJob))
       : runJob());
   }
 
   private async runRepeatedly(job: Job): Promise<void> {
     const signal = AbortSignal.any([this.shutdownController.signal]);
+    const { clock, logger } = this.dependencies;
+    this.dueTimeMsByName.set(job.name, clock.now().getTime());
     while (!signal.aborted) {
       let delayMs = job.intervalMs;
       try {
         await this.runOnce(job.name);
+        this.dueTimeMsByName.set(job.name, clock.now().getTime() + job.intervalMs);
       } catch (error) {
-        this.dependencies.logger.error({ err: error, job: job.name }, 'job failed');
+        logger.error({ err: error, job: job.name }, 'job failed');
         delayMs = Math.min(delayMs, MAX_RETRY_DELAY_MS);
       }
       // The timer rejects only on shutdown, which ends the loop.
@@ -73,5 +96,7 @@ declare module 'fastify' {
 
 export const jobsPlugin = fastifyPlugin(async (app) => {
   app.decorate('jobs', new JobScheduler(app.dependencies));
-  app.addHook('onClose', () => app.jobs.stop());
+  // Jobs end while the requests drain, so the two durations do not add up.
+  app.addHook('preClose', async () => app.jobs.stop());
+  app.addHook('onClose', () => app.jobs.waitUntilStopped());
 });

@@ -37,8 +37,8 @@ export type Provider = Static<typeof Provider>;
 export const AgencyId = StringEnum(AGENCY_IDS, { title: 'AgencyId' });
 export type AgencyId = Static<typeof AgencyId>;
 
+export const GATEWAY_TARGETS = [...AGENCY_IDS, 'payments', 'sms', 'events', 'places'] as const;
+
 /** An agency, or a service of the gateway itself. Each has its own circuit breaker. */
-export const GatewayTarget = StringEnum([...AGENCY_IDS, 'payments', 'sms', 'events', 'places'], {
-  title: 'GatewayTarget',
-});
+export const GatewayTarget = StringEnum(GATEWAY_TARGETS, { title: 'GatewayTarget' });
 export type GatewayTarget = Static<typeof GatewayTarget>;

@@ -1,17 +1,22 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
+import { createServiceUnavailableError } from '../../errors/unavailable.js';
 import { getSession } from '../../plugins/authentication.js';
 import { IdParams, Uuid } from '../../schemas/common.js';
+import { RequestBudget } from '../../utils/request-budget.js';
 import { getPhotoContent, storePhoto } from './repository.js';
 import { sanitizePhoto } from './sanitize-photo.js';
 
 const JPEG_MEDIA_TYPE = 'image/jpeg';
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+const MAX_BUFFERED_UPLOAD_BYTES = 3 * MAX_UPLOAD_BYTES;
 
 /** It is undefined for a request without a body, for which Fastify runs no parser. */
 const JpegBytes = Type.Unsafe<Buffer | undefined>({ contentMediaType: JPEG_MEDIA_TYPE });
 
 const photoRoutes: FastifyPluginAsyncTypebox = async (app) => {
+  const uploadBudget = new RequestBudget(MAX_BUFFERED_UPLOAD_BYTES);
+
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(JPEG_MEDIA_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
@@ -21,6 +26,14 @@ const photoRoutes: FastifyPluginAsyncTypebox = async (app) => {
     '/photos',
     {
       bodyLimit: MAX_UPLOAD_BYTES,
+      async onRequest({ headers }, reply) {
+        const declaredBytes = Number(headers['content-length'] ?? MAX_UPLOAD_BYTES);
+        if (!uploadBudget.tryReserve(reply.raw, Math.min(declaredBytes, MAX_UPLOAD_BYTES))) {
+          throw createServiceUnavailableError(
+            `Uploads in progress would exceed ${MAX_BUFFERED_UPLOAD_BYTES} bytes`,
+          );
+        }
+      },
       config: {
         rateLimit: 'submission',
         errorCodes: ['photo_invalid', 'photo_too_large', 'photo_limit_reached'],
@@ -28,7 +41,7 @@ const photoRoutes: FastifyPluginAsyncTypebox = async (app) => {
       schema: {
         operationId: 'uploadPhoto',
         tags: ['photos'],
-        summary: 'Upload a JPEG of up to 10 MB and 50 megapixels',
+        summary: 'Upload a JPEG of up to 10 MB and 50 megapixels, or 4 if it is progressive',
         description:
           'The same image gets the same id. ' +
           'A photo that no submission attaches within a day is removed.',

@@ -1,12 +1,18 @@
+import { bulkhead } from 'cockatiel';
 import sharp from 'sharp';
 import { ApiError } from '../../errors/api-error.js';
 
 const MAX_PIXEL_COUNT = 50_000_000;
+/** A progressive JPEG cannot be decoded in strips, and takes up to 8 bytes a pixel. */
+const MAX_PROGRESSIVE_PIXEL_COUNT = 4_000_000;
 const MAX_STORED_EDGE_PIXELS = 1600;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 // No image is processed twice, so the operation cache would only hold memory.
 sharp.cache(false);
+
+// One decoder bounds memory, and leaves libuv's other threads to DNS look-ups.
+const decoderLimit = bulkhead(1, Infinity);
 
 function rejectInvalidPhoto(): never {
   throw new ApiError('photo_invalid', 'The body is not a complete JPEG image');
@@ -22,17 +28,17 @@ export async function sanitizePhoto(upload: Buffer | undefined): Promise<Buffer>
   const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
 
   // This reads the header alone, so an oversized image is never decoded.
-  const { width, height } = await image.metadata().catch(rejectInvalidPhoto);
-  if (width * height > MAX_PIXEL_COUNT) {
-    throw new ApiError('photo_too_large', `${width}x${height} exceeds ${MAX_PIXEL_COUNT} pixels`);
+  const { width, height, isProgressive } = await image.metadata().catch(rejectInvalidPhoto);
+  const maxPixelCount = isProgressive ? MAX_PROGRESSIVE_PIXEL_COUNT : MAX_PIXEL_COUNT;
+  if (width * height > maxPixelCount) {
+    throw new ApiError('photo_too_large', `${width}x${height} exceeds ${maxPixelCount} pixels`);
   }
-  return image
+  const pipeline = image
     .autoOrient()
     .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .jpeg()
-    .toBuffer()
-    .catch(rejectInvalidPhoto);
+    .jpeg();
+  return decoderLimit.execute(() => pipeline.toBuffer()).catch(rejectInvalidPhoto);
 }
