@@ -1,18 +1,44 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { SERVICE_CATALOG } from '@/constants/service-catalog';
-import { backend, launchApp } from '../support/app';
+import { TEST_LOGINS } from '@/server/dev/test-logins';
+import { LOCALES } from '@/services/locale';
+import { backend, launchApp, waitUntilFetched } from '../support/app';
+import { listRawValues, listUnnamedControls } from '../support/screen-audit';
 
-let national;
+const FAILURE_TITLE_KEYS = [
+  'states.notFoundTitle',
+  'states.crashTitle',
+  'states.failed',
+  'states.unavailable',
+];
+
+const users = {};
 
 beforeAll(async () => {
-  national = await backend.signIn('national@example.com');
+  for (const [loginName, { email }] of Object.entries(TEST_LOGINS)) {
+    users[loginName] = await backend.signIn(email);
+  }
 });
 
-it.each(SERVICE_CATALOG)('opens the screen of $id', async ({ route }) => {
-  await launchApp({ route, user: national });
+/** Returns the test login that has records in the service. */
+function selectUser({ access, category }) {
+  if (access === 'national') {
+    return users.national;
+  }
+  return category === 'business' ? users.businessOwner : users.resident;
+}
 
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+// tests/support/setup.ts also fails each of these tests on a console error or warning.
+describe.each(Object.values(LOCALES))('in language $language', ({ language, t }) => {
+  it.each(SERVICE_CATALOG)('shows a finished screen for $id', async (service) => {
+    await launchApp({ route: service.route, user: selectUser(service), preferences: { language } });
 
-  expect(screen.getByRole('button', { name: 'Back' })).toBeVisible();
-  expect(screen.queryByText(/Page not found|Couldn't load this/)).toBeNull();
+    await waitUntilFetched();
+    await waitFor(() => expect(screen.queryAllByLabelText(t('common.loading')).length).toBe(0));
+
+    expect(screen.getByRole('button', { name: t('common.back') })).toBeVisible();
+    expect(FAILURE_TITLE_KEYS.filter((key) => screen.queryByText(t(key)))).toEqual([]);
+    expect(listUnnamedControls()).toEqual([]);
+    expect(listRawValues()).toEqual([]);
+  });
 });
