@@ -17,6 +17,9 @@ import { toastStore } from '@/stores/toast-store';
 import { mockLaunch } from './native-mocks/linking';
 import './network';
 
+/** On a cold cache, the first launch includes Babel's transform of the screens. */
+const LAUNCH_TIMEOUT_MS = 90_000;
+
 /** This test file's API, simulator and database. */
 export const backend = new TemporaryBackend(globalThis.stackProcess);
 
@@ -59,7 +62,7 @@ export async function restartApp(route = '/', createPushService = createApiPushS
     </View>,
   );
   runningApp = { dependencies, unmount };
-  await screen.findAllByRole(/button|tab/);
+  await screen.findAllByRole(/button|tab/, {}, { timeout: LAUNCH_TIMEOUT_MS });
 }
 
 interface LaunchOptions {
