@@ -45,6 +45,12 @@ export async function payByCard(cardNumber?: string) {
   await pressButton(/^Pay AED/);
 }
 
+export async function payAndCloseReceipt() {
+  await payByCard();
+  await screen.findByText('Receipt number');
+  await pressButton('Done');
+}
+
 export async function signOutOnScreen() {
   await pressControl('tab', 'Profile');
   await pressButton('Sign out');
