@@ -13,7 +13,7 @@ it('leads from a reminder through the fine and the renewal, which ends the deadl
 
   await pressControl('tab', /^Inbox/);
   await pressButton(/^Vehicle renewal reminder/);
-  await pressButton(/^Pay the open fines/);
+  await pressButton(/^Pay the unpaid fines/);
   await pressControl('checkbox', /AED 300.00/);
   await pressButton(/^Pay 1 fine/);
   await payByCard();

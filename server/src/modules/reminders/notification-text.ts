@@ -9,8 +9,8 @@ import { TENANCY_NOTICE_DAYS } from './rules.js';
 
 // A push can be delivered days later, so no title counts the days that are left.
 const TITLES: Record<DeadlineType, LocalizedText> = {
-  bill: { ar: 'تذكير بسداد فاتورة', en: 'Bill payment reminder' },
-  fine: { ar: 'تذكير بسداد مخالفة', en: 'Fine payment reminder' },
+  bill: { ar: 'تذكير بدفع فاتورة', en: 'Bill payment reminder' },
+  fine: { ar: 'تذكير بدفع مخالفة', en: 'Fine payment reminder' },
   vehicle: { ar: 'تذكير بتجديد ترخيص مركبة', en: 'Vehicle renewal reminder' },
   visa: { ar: 'تذكير بشأن تأشيرة', en: 'Visa reminder' },
   tenancy: { ar: 'تذكير بشأن عقد إيجار', en: 'Tenancy reminder' },
