@@ -3,13 +3,6 @@ import { formatDirhams, formatNumber } from '@/utils/format-number';
 import { backend, launchApp } from '../support/app';
 import { pressControl, selectOption } from '../support/user-actions';
 
-/** Returns the chart's plot, after giving it the width that a phone would measure. */
-async function findPlot() {
-  const plot = await screen.findByTestId('chart-plot', { includeHiddenElements: true });
-  fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300 } } });
-  return plot;
-}
-
 describe('Consumption', () => {
   async function linkAccount(user, provider: string, accountNumber: string) {
     const account = await backend.callApi(user, 'POST', '/linked-accounts', {
@@ -23,7 +16,8 @@ describe('Consumption', () => {
     const user = await backend.signIn();
     const readings = await linkAccount(user, 'electricity_water', accountNumber);
     await launchApp({ route: '/consumption', user });
-    return { readings, lastReading: readings.at(-1), plot: await findPlot() };
+    const plot = await screen.findByTestId('chart-plot', { includeHiddenElements: true });
+    return { readings, lastReading: readings.at(-1), plot };
   }
 
   it("shows last month's electricity with its cost and change", async () => {
