@@ -9,6 +9,6 @@ CREATE TABLE quotes (
   amount_fils INT NOT NULL,
   expires_at DATETIME(3) NOT NULL,
   is_paid BOOLEAN NOT NULL,
-  KEY quotes_expiry (is_paid, expires_at),
+  KEY quotes_expiry (is_paid, kind, expires_at),
   CONSTRAINT quotes_user FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

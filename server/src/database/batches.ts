@@ -1,34 +1,35 @@
-import { sql, type InsertObject } from 'kysely';
+import type { DeleteResult, InsertObject } from 'kysely';
 import { splitIntoBatches } from '../utils/split-into-batches.js';
 import type { Database } from './database.js';
 import type { DB } from './tables.generated.js';
 
-/** Keeps a statement below max_allowed_packet, and its locks short. */
-const BATCH_SIZE = 2500;
+/** Keeps a statement below max_allowed_packet. */
+const INSERT_BATCH_SIZE = 2500;
+/** Keeps a statement's locks short, also where rows hold images or cascade to other tables. */
+export const DELETE_BATCH_SIZE = 500;
 
-type ExpiringTable = {
-  [Table in keyof DB]: DB[Table] extends { expiresAt: Date } ? Table : never;
-}[keyof DB];
+/** A Kysely DELETE on any table. */
+export interface DeleteQuery {
+  limit(rowCount: number): { executeTakeFirstOrThrow(): Promise<DeleteResult> };
+}
 
 export async function insertRows<Table extends keyof DB>(
   database: Database,
   table: Table,
   rows: InsertObject<DB, Table>[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
     await database.insertInto(table).values(batch).execute();
   }
 }
 
-export async function deleteExpiredRows(
-  database: Database,
-  table: ExpiringTable,
-  now: Date,
+export async function deleteInBatches(
+  query: DeleteQuery,
   shutdownSignal: AbortSignal,
 ): Promise<void> {
-  const statement = sql`DELETE FROM ${sql.table(table)} WHERE expires_at <= ${now} LIMIT ${BATCH_SIZE}`;
-  let deletedCount = BATCH_SIZE;
-  while (deletedCount === BATCH_SIZE && !shutdownSignal.aborted) {
-    deletedCount = Number((await statement.execute(database)).numAffectedRows);
+  let deletedCount = DELETE_BATCH_SIZE;
+  while (deletedCount === DELETE_BATCH_SIZE && !shutdownSignal.aborted) {
+    const { numDeletedRows } = await query.limit(DELETE_BATCH_SIZE).executeTakeFirstOrThrow();
+    deletedCount = Number(numDeletedRows);
   }
 }

@@ -15,7 +15,7 @@ function matchPlates(plates: PlateKey[]): Expression<SqlBool> {
   return builder.or(plates.map(({ emirate, plate }) => builder.and({ emirate, plate })));
 }
 
-function matchUnownedPlates(): Expression<SqlBool> {
+export function matchUnownedPlates(): Expression<SqlBool> {
   const owners = builder
     .selectFrom('vehicles')
     .select('userId')
@@ -97,15 +97,6 @@ export async function deleteUnownedFines(database: Database, plates: PlateKey[])
   await database
     .deleteFrom('fines')
     .where(matchPlates(plates))
-    .where(matchUnownedPlates())
-    .execute();
-}
-
-/** Deletes the fines that only a look-up before `storedBefore` needed. */
-export async function deleteLookupFines(database: Database, storedBefore: Date): Promise<void> {
-  await database
-    .deleteFrom('fines')
-    .where('updatedAt', '<', storedBefore)
     .where(matchUnownedPlates())
     .execute();
 }

@@ -44,22 +44,3 @@ export function listUserQuotes(
 export async function markQuotesPaid(database: Database, ids: string[]): Promise<void> {
   await database.updateTable('quotes').set({ isPaid: true }).where('id', 'in', ids).execute();
 }
-
-/** Keeps the quotes of a user with a pending payment, which may yet turn out to have paid them. */
-export async function deleteUnpaidQuotes(database: Database, expiredBefore: Date): Promise<void> {
-  await database
-    .deleteFrom('quotes')
-    .where('isPaid', '=', false)
-    .where('expiresAt', '<', expiredBefore)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('payments')
-            .select('payments.id')
-            .whereRef('payments.userId', '=', 'quotes.userId')
-            .where('payments.status', '=', 'pending'),
-        ),
-      ),
-    )
-    .execute();
-}

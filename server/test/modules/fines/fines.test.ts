@@ -230,7 +230,7 @@ describe('retention', () => {
     await user.get('/fines?plate=Y2');
     clock.advance(8 * DAY_MS);
 
-    await server.app.jobs.runOnce('delete-lookup-fines');
+    await server.app.jobs.runOnce('delete-expired-rows');
 
     expect(await listStoredFines(ownedFine, lookupFine)).toMatchObject([
       { number: ownedFine.number },

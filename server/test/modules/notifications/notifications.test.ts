@@ -177,7 +177,7 @@ describe('push', () => {
     server.clock.advance(7 * DAY_MS);
     await notifyUser(user, 'bill', 'current');
 
-    await server.app.jobs.runOnce('delete-expired-push-rows');
+    await server.app.jobs.runOnce('delete-expired-rows');
 
     expect(await listQueuedRows(phone)).toMatchObject([{ recordId: 'current' }]);
   });

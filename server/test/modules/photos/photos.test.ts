@@ -116,7 +116,7 @@ describe('photoId of a submission', () => {
   });
 });
 
-describe('delete-unattached-photos', () => {
+describe('delete-expired-rows', () => {
   it.each([
     [DAY_MS, 200],
     [DAY_MS + 1, 404],
@@ -124,7 +124,7 @@ describe('delete-unattached-photos', () => {
     const { id } = (await uploadPhoto(server, user)).body;
     server.clock.advance(ageMs);
 
-    await server.app.jobs.runOnce('delete-unattached-photos');
+    await server.app.jobs.runOnce('delete-expired-rows');
 
     expect((await downloadPhoto(id)).statusCode).toBe(expectedStatus);
   });
@@ -134,7 +134,7 @@ describe('delete-unattached-photos', () => {
     await user.post('/feedback', createFeedbackInput({ photoId }));
     server.clock.advance(2 * DAY_MS);
 
-    await server.app.jobs.runOnce('delete-unattached-photos');
+    await server.app.jobs.runOnce('delete-expired-rows');
 
     expect((await downloadPhoto(photoId)).statusCode).toBe(200);
   });

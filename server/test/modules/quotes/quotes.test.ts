@@ -69,10 +69,10 @@ describe('paying a quote', () => {
   });
 });
 
-describe('the delete-unpaid-quotes job', () => {
+describe('retention of unpaid quotes', () => {
   async function runJobAfterRetention() {
     server.clock.advance(2 * DAY_MS);
-    await server.app.jobs.runOnce('delete-unpaid-quotes');
+    await server.app.jobs.runOnce('delete-expired-rows');
   }
 
   function findQuote(id: string) {
