@@ -1,4 +1,12 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
+
+/** Lines are written in blocks. A stalled log collector loses lines, and stalls no request. */
+const BUFFER_OPTIONS = {
+  sync: false,
+  minLength: 4096,
+  maxLength: 8 * 1024 * 1024,
+  periodicFlush: 100,
+};
 
 /**
  * MySQL and SMTP errors quote statement values and recipients in their message and properties.
@@ -12,6 +20,9 @@ function serializeError(error: Error & { code?: unknown }): object {
   };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: string,
+  destination: DestinationStream = createDestination(BUFFER_OPTIONS),
+): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -7,14 +7,22 @@ type QueryCallback = (error: unknown, result: MysqlQueryResult) => void;
 
 function addQueryTimeout(connection: PoolConnection, timeoutMs: number): MysqlPoolConnection {
   return {
-    query: (sql: string, values: unknown[], callback?: QueryCallback) =>
-      connection.query<RowDataPacket[]>({ sql, values, timeout: timeoutMs }, (error, result) => {
+    query(sql: string, values: unknown[], callback?: QueryCallback) {
+      function finishQuery(error: unknown, result: MysqlQueryResult = []): void {
+        clearTimeout(timer);
         // mysql2 would hand a timed-out or read-only connection to the next request.
         if (isConnectionError(error)) {
           connection.destroy();
         }
         callback?.(error, result);
-      }),
+      }
+
+      // mysql2's own timeout needs an options object, which it is slow to copy.
+      const timer = setTimeout(() => {
+        finishQuery(new PoolTimeoutError(`MySQL did not answer within ${timeoutMs} ms`));
+      }, timeoutMs);
+      return connection.query<RowDataPacket[]>(sql, values, finishQuery);
+    },
     release: () => connection.release(),
   };
 }

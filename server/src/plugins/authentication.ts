@@ -1,7 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import { ApiError } from '../errors/api-error.js';
-import { authenticateToken, type Session } from '../modules/auth/sessions.js';
+import { createAuthenticator } from '../modules/auth/authenticator.js';
+import type { Session } from '../modules/auth/sessions.js';
 
 /**
  * - `public`: the token is ignored.
@@ -38,6 +39,7 @@ export function getSubjectId(request: Pick<FastifyRequest, 'session'>): string {
 }
 
 export const authenticationPlugin = fastifyPlugin(async (app) => {
+  const authenticateToken = createAuthenticator(app.dependencies);
   app.decorateRequest('session', null);
 
   app.addHook('onRequest', async (request) => {
@@ -47,7 +49,7 @@ export const authenticationPlugin = fastifyPlugin(async (app) => {
       return;
     }
 
-    request.session = token ? await authenticateToken(app.dependencies, token) : null;
+    request.session = token ? await authenticateToken(token) : null;
     const session = getSession(request);
     if (access === 'identity') {
       getSubjectId(request);

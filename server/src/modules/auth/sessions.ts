@@ -5,8 +5,7 @@ import { addMilliseconds, DAY_MS } from '../../utils/time.js';
 import type { DeviceSession } from './schemas.js';
 import { recordUserActivity } from './user-activity.js';
 
-const IDLE_EXPIRY_MS = 30 * DAY_MS;
-const ABSOLUTE_EXPIRY_MS = 180 * DAY_MS;
+export const IDLE_EXPIRY_MS = 30 * DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
 const MAX_LISTED_SESSIONS = 100;
 
@@ -19,7 +18,7 @@ export interface Session {
 
 type SessionKey = Pick<Session, 'id' | 'userId'>;
 
-function hashToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
 }
 
@@ -45,40 +44,6 @@ export async function createSession(
     })
     .execute();
   return token;
-}
-
-/** Reads MySQL on every request, so that a sign-out takes effect at once on every replica. */
-export async function authenticateToken(
-  { database, clock }: Dependencies,
-  token: string,
-): Promise<Session | null> {
-  const now = clock.now();
-  const session = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'sessions.createdAt', 'userId', 'lastUsedAt'])
-    .select(['subjectId', 'isNational'])
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  if (!session) {
-    return null;
-  }
-
-  // The idle expiry moves at most daily, so that most requests write nothing.
-  if (now >= addMilliseconds(session.lastUsedAt, DAY_MS)) {
-    const expiresAtMs = Math.min(
-      now.getTime() + IDLE_EXPIRY_MS,
-      session.createdAt.getTime() + ABSOLUTE_EXPIRY_MS,
-    );
-    await database
-      .updateTable('sessions')
-      .set({ lastUsedAt: now, expiresAt: new Date(expiresAtMs) })
-      .where('id', '=', session.id)
-      .execute();
-    await recordUserActivity(database, session.userId, now);
-  }
-  return session;
 }
 
 /** Lists the current session first, then the user's others by most recent use. */

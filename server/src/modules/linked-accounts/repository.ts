@@ -12,5 +12,5 @@ export async function listLinkedAccounts(
     .where('userId', '=', userId)
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({ ...row, verified: true }));
+  return rows.map((row) => ({ verified: true, ...row }));
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../../src/utils/time.js';
+import { startReplica } from '../../support/replica.js';
 import { createApiClient, startTestServer } from '../../support/test-server.js';
 
 const server = await startTestServer();
@@ -18,6 +19,30 @@ it('rejects the token on the request after sign-out', async () => {
   await user.delete('/auth/session');
 
   expect((await user.get('/me')).status).toBe(401);
+});
+
+it('gives each of several concurrent requests the session of its own token', async () => {
+  const [first, second] = [await server.signIn(), await server.signIn()];
+  const clients = [first, createApiClient(server.app, 'unknown'), second, first];
+
+  const responses = await Promise.all(clients.map((client) => client.get('/me')));
+
+  expect(responses.map(({ body }) => body.id ?? body.code)).toEqual([
+    first.id,
+    'unauthorized',
+    second.id,
+    first.id,
+  ]);
+});
+
+it('rejects the token on another replica on the request after sign-out', async () => {
+  const user = await server.signIn();
+  const replicaClient = createApiClient((await startReplica(server)).app, user.token);
+  await replicaClient.get('/me');
+
+  await user.delete('/auth/session');
+
+  expect((await replicaClient.get('/me')).status).toBe(401);
 });
 
 it('expires a session after 30 idle days', async () => {
