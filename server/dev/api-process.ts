@@ -17,6 +17,7 @@ export interface ApiProcessOptions {
 
 export interface ApiProcess {
   url: string;
+  pid: number | undefined;
   /** Sends `signal`, by default SIGTERM, and resolves to the exit code, or null if killed. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -72,5 +73,5 @@ export async function startApiProcess(
     await exit;
     return child.exitCode;
   }
-  return { url, stop };
+  return { url, pid: child.pid, stop };
 }
