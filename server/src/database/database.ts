@@ -26,6 +26,7 @@ function createConnectionPool(databaseUrl: string, timeoutMs?: number): MysqlPoo
     uri: databaseUrl,
     connectionLimit: POOL_SIZE,
     queueLimit: POOL_QUEUE_LIMIT,
+    connectTimeout: timeoutMs,
     // mysql2 applies idleTimeout only when maxIdle is below connectionLimit.
     maxIdle: POOL_SIZE - 1,
     idleTimeout: SESSION_TIMEOUT_MS / 2,

@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { sql } from 'kysely';
 import { Type } from 'typebox';
-import { ApiError } from '../../errors/api-error.js';
+import { createServiceUnavailableError } from '../../errors/unavailable.js';
 
 const healthCheckRoutes: FastifyPluginAsyncTypebox = async (app) => {
   app.get(
@@ -21,7 +21,7 @@ const healthCheckRoutes: FastifyPluginAsyncTypebox = async (app) => {
         return { status: 'ok' as const };
       } catch (error) {
         request.log.error({ err: error }, 'health check failed');
-        throw new ApiError('service_unavailable', 'The database did not answer SELECT 1');
+        throw createServiceUnavailableError('The database did not answer SELECT 1');
       }
     },
   );
