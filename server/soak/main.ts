@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { exitWithError } from '../src/utils/exit-with-error.js';
 import { MINUTE_MS, SECOND_MS } from '../src/utils/time.js';
+import { runOverload } from './run-overload.js';
 import { runSoak } from './run-soak.js';
 
 const CHARGES_PER_KILL = 250;
@@ -8,12 +9,18 @@ const TIMEOUT_MS = 30 * MINUTE_MS;
 const MAX_PRINTED_VIOLATIONS = 10;
 
 async function runSoakCommand(): Promise<void> {
-  const { seed, payments } = parseArgs({
+  const { seed, payments, overload } = parseArgs({
     options: {
       seed: { type: 'string', default: '1' },
       payments: { type: 'string', default: '10000' },
+      overload: { type: 'boolean' },
     },
   }).values;
+  if (overload) {
+    process.exitCode = (await runOverload()) ? 0 : 1;
+    return;
+  }
+
   const paymentCount = Number(payments);
   if (!Number.isInteger(paymentCount) || paymentCount < 1) {
     throw new Error(`--payments must be a positive integer, not ${payments}`);

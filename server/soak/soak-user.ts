@@ -13,6 +13,12 @@ const RETRY_DELAY_MS = 250;
 /** A fault or a kill interrupted a request that a scenario needs before it can pay. */
 export class InterruptedRequestError extends Error {}
 
+/** Returns the session token of a new user. */
+export async function createUserToken(dependencies: Dependencies): Promise<string> {
+  const contact = { channel: 'email', recipient: `${randomUUID()}@example.com` } as const;
+  return createSession(dependencies, await findOrCreateUser(dependencies, contact, 'en'));
+}
+
 export class SoakUser {
   private constructor(
     private readonly cluster: ApiCluster,
@@ -21,9 +27,7 @@ export class SoakUser {
 
   /** Each scenario has new users, so that no per-user limit is reached. */
   static async create(dependencies: Dependencies, cluster: ApiCluster): Promise<SoakUser> {
-    const contact = { channel: 'email', recipient: `${randomUUID()}@example.com` } as const;
-    const userId = await findOrCreateUser(dependencies, contact, 'en');
-    return new SoakUser(cluster, await createSession(dependencies, userId));
+    return new SoakUser(cluster, await createUserToken(dependencies));
   }
 
   async callApi<Body>(path: string, body?: object): Promise<Body> {

@@ -9,7 +9,7 @@ import { sanitizePhoto } from './sanitize-photo.js';
 
 const JPEG_MEDIA_TYPE = 'image/jpeg';
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
-const MAX_BUFFERED_UPLOAD_BYTES = 3 * MAX_UPLOAD_BYTES;
+const MAX_BUFFERED_UPLOAD_BYTES = 12 * 1024 * 1024;
 
 /** It is undefined for a request without a body, for which Fastify runs no parser. */
 const JpegBytes = Type.Unsafe<Buffer | undefined>({ contentMediaType: JPEG_MEDIA_TYPE });
