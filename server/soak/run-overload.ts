@@ -27,11 +27,17 @@ interface Load {
 /** Noise compresses badly, so the JPEG has about 8 MB. */
 function createLargePhoto(): Promise<Buffer> {
   const raw = { width: 3500, height: 3500, channels: 3 } as const;
-  return sharp(randomBytes(raw.width * raw.height * raw.channels), { raw }).jpeg().toBuffer();
+  return sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .jpeg()
+    .toBuffer();
 }
 
 /** Each client repeats its request and obeys Retry-After. Returns the count of each outcome. */
-async function sendLoad(url: string, tokens: string[], load: Load): Promise<Record<string, number>> {
+async function sendLoad(
+  url: string,
+  tokens: string[],
+  load: Load,
+): Promise<Record<string, number>> {
   const pool = new Pool(url);
   const countByOutcome: Record<string, number> = {};
   const timeout = AbortSignal.timeout(DURATION_MS);
@@ -66,7 +72,12 @@ async function measureLoad(stack: DevStack, tokens: string[], load: Load): Promi
   });
   const countByOutcome = await sendLoad(api.url, tokens, load).finally(() => api.stop());
 
-  console.log({ path: load.request.path, clientCount: load.clientCount, countByOutcome, peakMemoryMb });
+  console.log({
+    path: load.request.path,
+    clientCount: load.clientCount,
+    countByOutcome,
+    peakMemoryMb,
+  });
   return (
     peakMemoryMb < MEMORY_BUDGET_MB &&
     Object.keys(countByOutcome).every((outcome) => EXPECTED_OUTCOMES.includes(outcome))

@@ -13,6 +13,9 @@ import { systemClock } from './utils/time.js';
 /** Time that a request has to record its result after the gateway's last possible response. */
 const SHUTDOWN_MARGIN_MS = 5000;
 
+/** With the default of 511, the kernel resets a burst of connections before they can get a 503. */
+const LISTEN_BACKLOG = 4096;
+
 async function startServer(): Promise<void> {
   const config = loadConfig(ProductionConfig);
   const logger = createLogger(config.LOG_LEVEL);
@@ -43,7 +46,7 @@ async function startServer(): Promise<void> {
     await Promise.all([agencyGateway.close(), database.destroy()]);
   });
 
-  await app.listen({ host: config.HOST, port: config.PORT });
+  await app.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
   app.jobs.start();
 }
 

@@ -9,8 +9,21 @@ const EDGE_TEXTS = [
   ...['NaN', 'Infinity', '1e400', '-0', '0x10', '9'.repeat(20)],
 ];
 const EDGE_NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 53, 1e21, 1e308, -1e308, 5e-324];
-const EDGE_DATES = ['0000-01-01', '0099-12-31', '1969-12-31', '2024-02-29', '2027-03-15', '9999-12-31'];
-const EDGE_TIMES = ['T00:00:00Z', 'T23:59:60Z', 'T23:59:59.999999-23:59', ' 00:00:00+14', 't12:00:00z'];
+const EDGE_DATES = [
+  '0000-01-01',
+  '0099-12-31',
+  '1969-12-31',
+  '2024-02-29',
+  '2027-03-15',
+  '9999-12-31',
+];
+const EDGE_TIMES = [
+  'T00:00:00Z',
+  'T23:59:60Z',
+  'T23:59:59.999999-23:59',
+  ' 00:00:00+14',
+  't12:00:00z',
+];
 
 const anyText = fc.oneof(
   fc.constantFrom(...EDGE_TEXTS),
@@ -39,7 +52,9 @@ function generateString({ format, pattern, maxLength = 100 }) {
   if (pattern) {
     return fc.stringMatching(new RegExp(pattern.replace('\\p{Nd}', '[0-9٠-٩०-९]')));
   }
-  const longestText = anyText.map((text) => [...text.repeat(maxLength)].slice(0, maxLength).join(''));
+  const longestText = anyText.map((text) =>
+    [...text.repeat(maxLength)].slice(0, maxLength).join(''),
+  );
   return fc.oneof(anyText, longestText);
 }
 
@@ -65,11 +80,17 @@ function generateSchemaValue(reference): fc.Arbitrary<unknown> {
     case 'string':
       return generateString(schema);
     case 'array':
-      return fc.array(generateSchemaValue(schema.items), { minLength: schema.minItems, maxLength: 3 });
+      return fc.array(generateSchemaValue(schema.items), {
+        minLength: schema.minItems,
+        maxLength: 3,
+      });
     case 'object':
       return fc.record(
         Object.fromEntries(
-          Object.entries(schema.properties).map(([name, value]) => [name, generateSchemaValue(value)]),
+          Object.entries(schema.properties).map(([name, value]) => [
+            name,
+            generateSchemaValue(value),
+          ]),
         ),
       );
     default:

@@ -55,7 +55,18 @@ it.each(OPERATIONS.toSorted((first, second) => getOrder(first) - getOrder(second
         server.clock.advance(REQUEST_INTERVAL_MS);
         const request = buildRequest(operation, values);
         const { statusCode } = await server.app.inject({ ...request, headers });
-        appendFileSync(`/tmp/resilience/fuzz${SEED}.txt`, `${operation.method} ${operation.path} ${statusCode} ${statusCode >= 500 ? JSON.stringify(request).slice(0,300) + server.logLines.filter(l=>!l.includes('request completed')).at(-1).slice(60,450) : ''}\n`); // SCRATCH
+        appendFileSync(
+          `/tmp/resilience/fuzz${SEED}.txt`,
+          `${operation.method} ${operation.path} ${statusCode} ${
+            statusCode >= 500
+              ? JSON.stringify(request).slice(0, 300) +
+                server.logLines
+                  .filter((l) => !l.includes('request completed'))
+                  .at(-1)
+                  .slice(60, 450)
+              : ''
+          }\n`,
+        ); // SCRATCH
         if (statusCode >= 500) {
           failedRequests.push(`${statusCode} ${JSON.stringify(request)}`);
         }

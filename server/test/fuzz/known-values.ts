@@ -45,7 +45,8 @@ export function createKnownValueLoader(server: TestServer, user: TestUser, path:
     (await listItems(user, listPath)).map((item) => item[key]);
   const collectionPath = path.split('/{')[0];
   const listPhotoIds = async () => [(await uploadPhoto(server, user)).body.id];
-  const listShippingCodes = async () => JSON.stringify((await user.get('/shipping-options')).body).match(/(?<="(?:id|code)":")[^"]+/g);
+  const listShippingCodes = async () =>
+    JSON.stringify((await user.get('/shipping-options')).body).match(/(?<="(?:id|code)":")[^"]+/g);
   const vehicle = registerVehicle(server.simulator);
 
   // The matching /code route ignores the property that it does not declare.
@@ -60,7 +61,9 @@ export function createKnownValueLoader(server: TestServer, user: TestUser, path:
     accountId: () => listValues('/linked-accounts'),
     activityCode: () => listValues('/trade-activities', 'code'),
     code: () => codeRequest.then(() => [server.simulator.messages.at(-1).code]),
-    cursor: async () => [(await user.get(`${path}?limit=1&${LIST_FILTERS}`)).body.nextCursor ?? undefined],
+    cursor: async () => [
+      (await user.get(`${path}?limit=1&${LIST_FILTERS}`)).body.nextCursor ?? undefined,
+    ],
     destination: listShippingCodes,
     doseId: async () => (await listValues('/children', 'doses')).flat().map((dose) => dose.id),
     flightNumber: () => listValues('/flights?direction=departure', 'number'),
@@ -81,7 +84,9 @@ export function createKnownValueLoader(server: TestServer, user: TestUser, path:
 
   return async (field): Promise<unknown[]> => {
     if (field.name === 'id' && field.in === 'path') {
-      return collectionPath === '/photos' ? listPhotoIds() : listValues(`${collectionPath}?${LIST_FILTERS}`);
+      return collectionPath === '/photos'
+        ? listPhotoIds()
+        : listValues(`${collectionPath}?${LIST_FILTERS}`);
     }
     return loaders[field.name]?.() ?? FIXTURE_VALUES[field.name] ?? [];
   };

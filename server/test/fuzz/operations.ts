@@ -33,7 +33,10 @@ export type Operation = (typeof OPERATIONS)[number];
 /** A lone surrogate has no UTF-8 form, so it is sent as the invalid bytes of one. */
 function encodeUrlValue(value: unknown) {
   const text = typeof value === 'string' ? value : (JSON.stringify(value) ?? '');
-  return text.split(/\p{Surrogate}/u).map(encodeURIComponent).join('%ED%A0%80');
+  return text
+    .split(/\p{Surrogate}/u)
+    .map(encodeURIComponent)
+    .join('%ED%A0%80');
 }
 
 /** `values` has the order of `fields`. An array in the query string repeats its key. */

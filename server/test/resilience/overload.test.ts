@@ -75,7 +75,10 @@ describe('a hanging agency', () => {
   it('holds up no request to another agency', async () => {
     const user = await saturateTollAgency();
 
-    const response = await user.post('/linked-accounts', { provider: 'customs', accountNumber: '1' });
+    const response = await user.post('/linked-accounts', {
+      provider: 'customs',
+      accountNumber: '1',
+    });
 
     expect(response.body.code).toBe('account_not_found');
   });
@@ -146,7 +149,9 @@ describe('load shedding', () => {
     const { startUpload } = await startStack();
     const headers = await createPhotoHeaders(MAX_PHOTO_BYTES);
 
-    const uploads = await Promise.all(Array.from({ length: 2 }, () => startUpload('/photos', headers)));
+    const uploads = await Promise.all(
+      Array.from({ length: 2 }, () => startUpload('/photos', headers)),
+    );
 
     expect(await Promise.race(uploads.map(({ status }) => status))).toBe(503);
   });

@@ -21,9 +21,13 @@ const { emails, smtpUrl } = await startSmtpServer();
 beforeAll(async () => {
   // `npm run typecheck` checks the types, which takes most of a build's time.
   const tscArguments = ['--project', 'tsconfig.build.json', '--noCheck'];
-  await promisify(execFile)(process.execPath, ['node_modules/typescript/bin/tsc', ...tscArguments], {
-    cwd: join(import.meta.dirname, '../..'),
-  });
+  await promisify(execFile)(
+    process.execPath,
+    ['node_modules/typescript/bin/tsc', ...tscArguments],
+    {
+      cwd: join(import.meta.dirname, '../..'),
+    },
+  );
 });
 
 async function startBuild(variables: Record<string, string> = {}) {

@@ -61,7 +61,11 @@ describe('X-Forwarded-For, with a limit of one code per address', () => {
   it('identifies the client behind a trusted proxy', async () => {
     const { app } = await startReplica(server, config);
 
-    const statuses = await requestCodes(app, '192.0.2.1', ['203.0.113.1', '203.0.113.2', '203.0.113.1']);
+    const statuses = await requestCodes(app, '192.0.2.1', [
+      '203.0.113.1',
+      '203.0.113.2',
+      '203.0.113.1',
+    ]);
 
     expect(statuses).toEqual([200, 200, 429]);
   });
@@ -69,13 +73,17 @@ describe('X-Forwarded-For, with a limit of one code per address', () => {
   it('is ignored from any other address', async () => {
     const { app } = await startReplica(server, config);
 
-    expect(await requestCodes(app, '192.0.2.50', ['203.0.113.3', '203.0.113.4'])).toEqual([200, 429]);
+    expect(await requestCodes(app, '192.0.2.50', ['203.0.113.3', '203.0.113.4'])).toEqual([
+      200, 429,
+    ]);
   });
 
   it('is ignored without TRUSTED_PROXIES', async () => {
     const { app } = await startReplica(server, { ...config, TRUSTED_PROXIES: undefined });
 
-    expect(await requestCodes(app, '192.0.2.2', ['203.0.113.5', '203.0.113.6'])).toEqual([200, 429]);
+    expect(await requestCodes(app, '192.0.2.2', ['203.0.113.5', '203.0.113.6'])).toEqual([
+      200, 429,
+    ]);
   });
 
   it('does not trust the entries that the client sent to the proxy', async () => {
