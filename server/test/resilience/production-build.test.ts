@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -13,19 +14,22 @@ import { createUniqueEmail, startTestServer } from '../support/test-server.js';
 import { TEST_CARD_NUMBERS } from '../../dev/test-cards.js';
 import { createDonationRequest } from './donations.js';
 
+const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
 const PAYMENT_COUNT = 10;
 
 const server = await startTestServer();
 const { emails, smtpUrl } = await startSmtpServer();
 
 beforeAll(async () => {
+  // The server loads modules by file name, including the output of a deleted source file.
+  await rm(join(SERVER_DIRECTORY, 'dist'), { recursive: true, force: true });
   // `npm run typecheck` checks the types, which takes most of a build's time.
   const tscArguments = ['--project', 'tsconfig.build.json', '--noCheck'];
   await promisify(execFile)(
     process.execPath,
     ['node_modules/typescript/bin/tsc', ...tscArguments],
     {
-      cwd: join(import.meta.dirname, '../..'),
+      cwd: SERVER_DIRECTORY,
     },
   );
 });
