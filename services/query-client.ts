@@ -6,7 +6,7 @@ import { ApiError } from './api-error';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { isPublic?: boolean; isTransient?: boolean };
+    queryMeta: { isPublic?: boolean; isTransient?: boolean; requiresIdentity?: boolean };
   }
 }
 
@@ -24,6 +24,13 @@ export const DEVICE_QUERY = {
   meta: { isTransient: true, isPublic: true },
   networkMode: 'always',
 } as const;
+
+/** Options for the records that an agency holds under the user's verified ID. */
+export const IDENTITY_QUERY = { meta: { requiresIdentity: true } };
+
+export const IDENTITY_QUERY_FILTER: QueryFilters = {
+  predicate: (query) => query.meta?.requiresIdentity === true,
+};
 
 export const PERSONAL_QUERY_FILTER: QueryFilters = { predicate: (query) => !query.meta?.isPublic };
 

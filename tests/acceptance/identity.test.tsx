@@ -65,16 +65,31 @@ it('keeps an unknown ID in its field, above the reason', async () => {
   expect(screen.getByLabelText('Emirates ID number')).toHaveDisplayValue('784-0000-0000000-0');
 });
 
-it('removes the records from the phone once the ID has moved to another account', async () => {
-  const [user, person] = [await backend.signIn(), await createLicenceOwner()];
-  await verifyThroughApi(user, person);
-  await launchApp({ route: '/licences', user });
-  await waitUntilCached('Lantern Bookshop');
-  await verifyThroughApi(await backend.signIn(), person);
-  setPhoneTime(Date.now() + MINUTE_MS);
+describe('after the ID has moved to another account', () => {
+  async function launchWithMovedId() {
+    const [user, person] = [await backend.signIn(), await createLicenceOwner()];
+    await verifyThroughApi(user, person);
+    await launchApp({ route: '/licences', user });
+    await waitUntilCached('Lantern Bookshop');
+    await verifyThroughApi(await backend.signIn(), person);
+    // The cached queries become stale, so a restart refetches them.
+    setPhoneTime(Date.now() + MINUTE_MS);
+  }
 
-  await restartApp('/licences');
+  it('shows the prompt in place of the records', async () => {
+    await launchWithMovedId();
 
-  expect(await screen.findByRole('button', { name: 'Verify your ID' })).toBeVisible();
-  await waitFor(async () => expect(await readDeviceStorage()).not.toContain('Lantern Bookshop'));
+    await restartApp('/licences');
+
+    expect(await screen.findByRole('button', { name: 'Verify your ID' })).toBeVisible();
+    expect(screen.queryByText('Lantern Bookshop')).toBeNull();
+  });
+
+  it('removes the records from the phone without their screen being opened', async () => {
+    await launchWithMovedId();
+
+    await restartApp('/');
+
+    await waitFor(async () => expect(await readDeviceStorage()).not.toContain('Lantern Bookshop'));
+  });
 });
