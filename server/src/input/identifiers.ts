@@ -70,15 +70,6 @@ export function normalizeNationalId(input: string): string {
   return nationalId;
 }
 
-/** Returns the number as "201/2025/1234567", whether or not `input` has separators. */
-export function normalizeVisaNumber(input: string): string {
-  const match = /^(\d{3})\/?(\d{4})\/?(\d{5,9})$/.exec(normalizeFileNumber(input));
-  if (!match) {
-    throw new ApiError('visa_number_invalid', 'number must have groups of 3, 4 and 5-9 digits');
-  }
-  return match.slice(1).join('/');
-}
-
 export function normalizeTradeLicenceNumber(input: string): string {
   const number = normalizeCode(input);
   if (!/^\d{4,10}$/.test(number)) {
@@ -108,9 +99,4 @@ export function normalizePlate(input: string): string {
 /** Removes the leading zeros of the numeric part: "ek 001" becomes "EK1". */
 export function normalizeFlightNumber(input: string): string {
   return normalizeCode(input).replace(/^([A-Z\d]{2})0+(?=\d)/, '$1');
-}
-
-/** Joins the digit groups of a visa file or court case number with slashes: "201/2025/1234567". */
-export function normalizeFileNumber(input: string): string {
-  return normalizeCharacters(input).replace(/[\s\p{Pd}/\\.]+/gu, '/');
 }

@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { ApiError } from '../../errors/api-error.js';
-import { normalizeCaseNumber } from '../../input/case-number.js';
+import { normalizeCaseNumber } from '../../input/file-numbers.js';
 import { TypedIdentifier } from '../../schemas/common.js';
 import { searchCourtCases } from './gateway.js';
 

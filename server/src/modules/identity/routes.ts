@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { getSession } from '../../plugins/authentication.js';
 import { CodeVerification } from '../auth/schemas.js';
+import { VERIFY_CODE_ERROR_CODES } from '../auth/verify-code.js';
 import { getUser } from '../profile/repository.js';
 import { User } from '../profile/schemas.js';
 import { IdentityCodeRequest, IssuedIdentityCode } from './schemas.js';
@@ -39,7 +40,7 @@ const identityRoutes: FastifyPluginAsyncTypebox = async (app) => {
   app.post(
     '/me/identity/verify',
     {
-      config: { errorCodes: ['code_incorrect', 'code_expired', 'code_locked'] },
+      config: { errorCodes: VERIFY_CODE_ERROR_CODES },
       schema: {
         operationId: 'verifyIdentityCode',
         tags: ['identity'],

@@ -21,9 +21,3 @@ export type IssuedIdentityCode = Static<typeof IssuedIdentityCode>;
 
 /** The request of every gateway operation that lists the records of verified people. */
 export const SubjectSearch = Type.Object({ subjectIds: Type.Array(AgencyReference) });
-
-/** The name of a person, property or business, within the length of its columns. */
-export const RecordName = Type.Object({
-  ar: Type.String({ maxLength: 200 }),
-  en: Type.String({ maxLength: 200 }),
-});

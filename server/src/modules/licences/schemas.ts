@@ -1,11 +1,11 @@
 import { Type, type Static } from 'typebox';
 import { Nullable, StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, CalendarDate, TypedIdentifier, Uuid } from '../../schemas/common.js';
-import { RecordName } from '../identity/schemas.js';
+import { StoredText } from '../../schemas/stored-text.js';
 
 export const LicenceDetails = Type.Object({
   number: AgencyReference,
-  tradeName: RecordName,
+  tradeName: StoredText,
   expiry: CalendarDate,
   status: StringEnum(['active', 'expired', 'suspended']),
   renewalBlocker: Nullable(StringEnum(['not_due', 'suspended', 'lease_expired'])),

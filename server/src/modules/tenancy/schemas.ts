@@ -1,11 +1,11 @@
 import { Type, type Static } from 'typebox';
 import { StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, AmountFils, CalendarDate, Uuid } from '../../schemas/common.js';
-import { RecordName } from '../identity/schemas.js';
+import { StoredText } from '../../schemas/stored-text.js';
 
 export const TenancyDetails = Type.Object({
   number: AgencyReference,
-  property: RecordName,
+  property: StoredText,
   annualRentFils: AmountFils,
   start: CalendarDate,
   end: CalendarDate,

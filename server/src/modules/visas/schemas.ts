@@ -1,13 +1,13 @@
 import { Type, type Static } from 'typebox';
 import { StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, CalendarDate, Instant, Uuid } from '../../schemas/common.js';
-import { RecordName } from '../identity/schemas.js';
+import { StoredText } from '../../schemas/stored-text.js';
 
 const VisaType = StringEnum(['residency', 'entry_permit'], { title: 'VisaType' });
 
 export const VisaDetails = Type.Object({
   number: AgencyReference,
-  holderName: RecordName,
+  holderName: StoredText,
   relation: StringEnum(['self', 'dependant']),
   type: VisaType,
   status: StringEnum(['active', 'expired', 'cancelled']),

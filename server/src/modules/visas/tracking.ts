@@ -2,7 +2,7 @@ import type { Database } from '../../database/database.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors/api-error.js';
-import { normalizeVisaNumber } from '../../input/identifiers.js';
+import { normalizeVisaNumber } from '../../input/file-numbers.js';
 import { lockUser } from '../profile/repository.js';
 import { findVisaApplication } from './gateway.js';
 import type { TrackedVisaApplication, VisaApplication } from './schemas.js';

@@ -18,7 +18,7 @@ describe('GET /court-cases', () => {
     ]);
   });
 
-  it.each(['٣١٧/٢٠٢٦', '317 - 2026', '2026/317', '317 OF 2026', '317 لسنة 2026'])(
+  it.each(['٣١٧/٢٠٢٦', '317 - 2026', '317/2026.', '2026/317', '317 OF 2026', '317 لسنة 2026'])(
     'normalizes number %s',
     async (input) => {
       expect((await searchCases(input)).body.items).toMatchObject([{ number: '317/2026' }]);

@@ -40,6 +40,12 @@ describe('GET /housing-applications', () => {
     ]);
   });
 
+  it('answers 403 to an unverified user', async () => {
+    const user = await server.signIn();
+
+    expect((await user.get('/housing-applications')).status).toBe(403);
+  });
+
   it('answers 403 to a verified user who is not a national', async () => {
     const user = await signInVerified(server);
 

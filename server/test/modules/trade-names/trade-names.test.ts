@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createRandomDigits } from '../../../dev/simulator/random.js';
 import { tradeNameStatusChanged } from '../../../src/modules/trade-names/gateway.js';
+import { MAX_TRADE_NAME_LENGTH } from '../../../src/modules/trade-names/schemas.js';
 import { DAY_MS } from '../../../src/utils/time.js';
 import { deliverEvent } from '../../support/gateway-events.js';
 import { listCharges } from '../../support/payments.js';
@@ -103,8 +104,23 @@ describe('reservations', () => {
     ]);
   });
 
-  it("omits a name that was only checked, and other users' names", async () => {
+  it('reserves names of MAX_TRADE_NAME_LENGTH characters', async () => {
+    const nameAr = 'ب'.repeat(MAX_TRADE_NAME_LENGTH);
+    const nameEn = 'É'.repeat(MAX_TRADE_NAME_LENGTH);
+
+    const { user } = await reserveName({ ...createUniqueName(), nameAr, nameEn });
+
+    expect((await user.get('/trade-names')).body.items).toMatchObject([{ nameAr, nameEn }]);
+  });
+
+  it("omits another user's name", async () => {
     await reserveName();
+    const otherUser = await server.signIn();
+
+    expect((await otherUser.get('/trade-names')).body.items).toEqual([]);
+  });
+
+  it('omits a name that was only checked', async () => {
     const { user } = await checkName();
 
     expect((await user.get('/trade-names')).body.items).toEqual([]);

@@ -50,7 +50,7 @@ it("lists the user's and the dependants' visas, active ones first and by expiry"
 });
 
 describe('POST /tracked-visa-applications', () => {
-  it.each(['201/2025/1234567', '201-2025-1234567', '20120251234567', '٢٠١ / ٢٠٢٥ / ١٢٣٤٥٦٧'])(
+  it.each(['201/2025/1234567', '201-2025-1234567', '20120251234567', '201/2025/123 4567', '201/2025/1234567.', '٢٠١ / ٢٠٢٥ / ١٢٣٤٥٦٧'])(
     'gives an unverified user the history of %s, without a name',
     async (number) => {
       const response = await trackApplication(await server.signIn(), number);
@@ -70,6 +70,7 @@ describe('POST /tracked-visa-applications', () => {
   it.each([
     ['201/2025/0000000', 'not_found'],
     ['201/25', 'visa_number_invalid'],
+    ['201/25/1234567', 'visa_number_invalid'],
   ])('answers number %s with %s', async (number, code) => {
     expect((await trackApplication(await server.signIn(), number)).body.code).toBe(code);
   });
