@@ -17,7 +17,7 @@ export default function ReserveTradeNameScreen(): ReactElement {
     ACTIVITY_CODE_PATTERN.test(activityCode) ? activityCode : '',
   );
   const submitLabel = acceptedName
-    ? t('tradeNames.checkout', { amountFils: acceptedName.quote.amountFils })
+    ? t('tradeNames.checkout', { amountFils: acceptedName.feeFils })
     : t('tradeNames.check');
 
   return (

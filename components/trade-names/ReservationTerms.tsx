@@ -11,12 +11,12 @@ export function ReservationTerms({
   acceptedName: AcceptedTradeName;
 }): ReactElement {
   const { t, formatAmount } = useLocale();
-  const { quote, holdDayCount } = acceptedName;
+  const { feeFils, holdDayCount } = acceptedName;
   return (
     <>
       <Notice tone="success" message={t('tradeNames.available')} />
       <RowGroup>
-        <DetailRow label={t('tradeNames.fee')} value={formatAmount(quote.amountFils)} />
+        <DetailRow label={t('tradeNames.fee')} value={formatAmount(feeFils)} />
         <DetailRow
           label={t('tradeNames.holdPeriod')}
           value={t('tradeNames.days', { count: holdDayCount })}

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useTradeNameReservations } from './use-trade-name-reservations';
 
 /** Closes the form when the user returns to it from the receipt of `quoteId`. */
-export function useReservationCompletion(quoteId: string | undefined): void {
+export function useReservationCompletion(quoteId: string | null): void {
   const isFocused = useIsFocused();
   const isReserved = useTradeNameReservations().data?.items.some(({ id }) => id === quoteId);
 

@@ -15,7 +15,7 @@ export type TradeNameValues = Schema<'TradeNameRequest'>;
 
 export interface AcceptedTradeName {
   values: TradeNameValues;
-  quote: Schema<'Quote'>;
+  feeFils: number;
   holdDayCount: number;
 }
 
@@ -36,7 +36,8 @@ export function useTradeNameForm(initialActivityCode: string): TradeNameForm {
   const currentValues = useWatch({ control: form.control });
   const [lastAcceptedName, setLastAcceptedName] = useState<AcceptedTradeName | null>(null);
   const acceptedName = shallow(lastAcceptedName?.values, currentValues) ? lastAcceptedName : null;
-  useReservationCompletion(lastAcceptedName?.quote.id);
+  const [checkoutQuoteId, setCheckoutQuoteId] = useState<string | null>(null);
+  useReservationCompletion(checkoutQuoteId);
 
   function handleCheck(
     { rejections, quote, holdDayCount }: Schema<'TradeNameCheck'>,
@@ -46,9 +47,13 @@ export function useTradeNameForm(initialActivityCode: string): TradeNameForm {
     for (const { field, reason } of rejections) {
       form.setError(field, { message: reason[language] });
     }
-    setLastAcceptedName(quote && { values, quote, holdDayCount });
     if (quote && shallow(lastAcceptedName?.values, values)) {
+      // Another user can reserve the name during checkout, so the form no longer calls it available.
+      setLastAcceptedName(null);
+      setCheckoutQuoteId(quote.id);
       openQuoteCheckout(quote);
+    } else {
+      setLastAcceptedName(quote && { values, feeFils: quote.amountFils, holdDayCount });
     }
   }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { payThroughApi } from '@/dev/backend/payments';
 import { backend, launchApp } from '../support/app';
 import { fillField, payByCard, pressButton, signInOnScreen } from '../support/user-actions';
 
@@ -60,4 +61,34 @@ it('requires another check after an accepted name is edited', async () => {
 
   expect(screen.queryByText('This name is available')).toBeNull();
   expect(screen.getByRole('button', { name: 'Check name' })).toBeEnabled();
+});
+
+describe('when another user pays for the name first', () => {
+  async function payForTakenName(nameAr: string, nameEn: string) {
+    await openBakeryForm();
+    await checkName(nameAr, nameEn);
+    await pressButton('Reserve · AED 620.00');
+    await screen.findByLabelText('Card number');
+    const otherUser = await backend.signIn();
+    const request = { nameAr, nameEn, activityCode: '107101' };
+    const { quote } = await backend.callApi(otherUser, 'POST', '/trade-names/checks', request);
+    const items = [{ kind: quote.kind, refId: quote.id, amountFils: quote.amountFils }];
+    await payThroughApi(backend, otherUser, { items });
+    await payByCard();
+  }
+
+  it('says that the card was not charged', async () => {
+    await payForTakenName('مخبز السنبلة', 'Wheat Bakery');
+
+    expect(await screen.findByText(/You were not charged/)).toBeVisible();
+  });
+
+  it('no longer calls the name available', async () => {
+    await payForTakenName('مخبز الرحى', 'Millstone Bakery');
+
+    await pressButton('Go back');
+
+    expect(await screen.findByRole('button', { name: 'Check name' })).toBeVisible();
+    expect(screen.queryByText('This name is available')).toBeNull();
+  });
 });
