@@ -35,7 +35,7 @@ export function HighlightCard({
         <Typography variant="title">{value}</Typography>
         {detail ? <Typography color="textMuted">{detail}</Typography> : null}
       </View>
-      <IconBubble isLarge={!isNarrow} name={icon} tone={tone} />
+      {!isNarrow && <IconBubble isLarge name={icon} tone={tone} />}
     </Card>
   );
 }

@@ -69,6 +69,7 @@ export function LookupForm<Result extends object>({
       />
       {!isOnline && <Notice tone="warning" icon="wifi-off" message={t('states.offlineWrite')} />}
       <Button
+        variant={query?.data ? 'secondary' : 'primary'}
         icon="search"
         label={submitLabel}
         onPress={() => submitNumber(text)}
