@@ -21,8 +21,8 @@ export default function CourtCasesScreen(): ReactElement {
         idleContent={
           <StateMessage
             icon="gavel"
-            title={t('courtCases.introTitle')}
-            message={t('courtCases.introMessage')}
+            title={t('courtCases.introductionTitle')}
+            message={t('courtCases.introductionMessage')}
           />
         }
       >

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Badge } from '@/components/ui/Badge';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { RecordCard } from '@/components/ui/RecordCard';
 import type { Tone } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { useToday } from '@/hooks/use-now';
@@ -28,18 +26,17 @@ export function ReservationCard({
   const [title, subtitle] = language === 'ar' ? [nameAr, nameEn] : [nameEn, nameAr];
 
   return (
-    <RowGroup>
-      <ListRow
-        icon="storefront"
-        tone={STATUS_TONES[status]}
-        title={title}
-        subtitle={subtitle}
-        trailing={<Badge tone={STATUS_TONES[status]} label={t(`tradeNames.status.${status}`)} />}
-      />
+    <RecordCard
+      icon="storefront"
+      title={title}
+      subtitle={subtitle}
+      statusLabel={t(`tradeNames.statuses.${status}`)}
+      tone={STATUS_TONES[status]}
+    >
       <DetailRow isReference label={t('tradeNames.number')} value={number} />
       <DetailRow label={t('tradeNames.activity')} value={activityName[language]} />
       {isReserved && <DetailRow label={t('tradeNames.heldUntil')} value={formatDate(expiry)} />}
       {reason && <DetailRow label={t('tradeNames.reason')} value={reason[language]} />}
-    </RowGroup>
+    </RecordCard>
   );
 }

@@ -30,11 +30,14 @@ describe('a non-national', () => {
     expect(await screen.findByText(/^No service matches/)).toBeVisible();
   });
 
-  it('gets "not found" from a link to a service for nationals', async () => {
-    await launchApp({ route: '/loan-calculator', user: resident });
+  it.each(['/loan-calculator', '/housing-applications'])(
+    'gets "not found" from a link to %s',
+    async (route) => {
+      await launchApp({ route, user: resident });
 
-    expect(await screen.findByText('Page not found')).toBeVisible();
-  });
+      expect(await screen.findByText('Page not found')).toBeVisible();
+    },
+  );
 });
 
 describe('a national', () => {
@@ -48,12 +51,35 @@ describe('a national', () => {
     expect(screen.getByText('AED 1,000,000.00')).toBeVisible();
   });
 
+  it('calculates a loan with interest', async () => {
+    await launchApp({ route: '/loan-calculator', user: national });
+
+    await fillField('Loan amount', '21000');
+    await fillField('Annual rate (%)', '6.9');
+    await fillField('Term in months', '48');
+    await pressButton('Calculate');
+
+    expect(screen.getByText('AED 501.90')).toBeVisible();
+  });
+
   it('sees the status of their housing applications', async () => {
     await launchApp({ route: '/housing-applications', user: national });
 
     expect(await screen.findByText('Home construction loan')).toBeVisible();
     expect(screen.getByText('Under review')).toBeVisible();
   });
+});
+
+it('lists cached tenancy contracts offline, each with its status', async () => {
+  await launchApp({ route: '/tenancy', user: resident });
+  await waitUntilCached('/tenancy-contracts');
+  setOnline(false);
+
+  await restartApp('/tenancy');
+
+  expect(await screen.findByText('0120447100318842')).toBeVisible();
+  expect(screen.getByText('Active')).toBeVisible();
+  expect(screen.getByText('Expired')).toBeVisible();
 });
 
 describe('the rent calculator', () => {
@@ -76,7 +102,7 @@ describe('the rent calculator', () => {
     await pressButton('Calculate');
 
     expect(screen.getByText('AED 77,000.00')).toBeVisible();
-    expect(screen.getByText('Up to 10% more, or AED 7,000.00')).toBeVisible();
+    expect(screen.getByText('An increase of up to 10% (AED 7,000.00)')).toBeVisible();
   });
 
   it('names each invalid field and shows no result', async () => {

@@ -6,8 +6,8 @@ export const courtCases: ArabicDictionary<typeof english> = {
   number: 'رقم القضية',
   formatHint: 'الرقم والسنة، مثل \u2066123/2024\u2069',
   find: 'البحث عن القضية',
-  introTitle: 'تابع القضية وموعد جلستها القادمة',
-  introMessage:
+  introductionTitle: 'تابع القضية وموعد جلستها القادمة',
+  introductionMessage:
     'تجد الرقم في أعلى أوراق القضية. وإن تكرر الرقم في أكثر من محكمة فستظهر كل القضايا.',
   nextHearing: 'الجلسة القادمة',
   noHearing: 'لا توجد جلسة محددة',

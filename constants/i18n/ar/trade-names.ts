@@ -28,5 +28,10 @@ export const tradeNames: ArabicDictionary<typeof english> = {
   number: 'رقم الحجز',
   heldUntil: 'محجوز حتى',
   reason: 'السبب',
-  status: { pending: 'قيد المراجعة', reserved: 'محجوز', rejected: 'مرفوض', expired: 'انتهى الحجز' },
+  statuses: {
+    pending: 'قيد المراجعة',
+    reserved: 'محجوز',
+    rejected: 'مرفوض',
+    expired: 'انتهى الحجز',
+  },
 };

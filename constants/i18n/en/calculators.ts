@@ -7,7 +7,7 @@ export const calculators = {
     averageRent: 'Average annual rent',
     averageRentHint: 'For similar homes in your area, from the rental index',
     highestRent: 'Highest new rent',
-    increase: 'Up to {{increasePercent, number}}% more, or {{increaseFils, amount}}',
+    increase: 'An increase of up to {{increasePercent, number}}% ({{increaseFils, amount}})',
     noIncrease: 'No increase is allowed (0%)',
     bands: 'Allowed increase',
     firstBand: 'Up to {{maxPercent, number}}% below average',

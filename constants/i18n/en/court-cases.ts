@@ -3,8 +3,8 @@ export const courtCases = {
   number: 'Case number',
   formatHint: 'Number and year, such as 123/2024',
   find: 'Find case',
-  introTitle: 'Check a case and its next hearing',
-  introMessage:
+  introductionTitle: 'Check a case and its next hearing',
+  introductionMessage:
     'The number is at the top of your court papers. If several courts use it, you will see each case.',
   nextHearing: 'Next hearing',
   noHearing: 'None scheduled',

@@ -21,7 +21,7 @@ export const tradeNames = {
   number: 'Reservation number',
   heldUntil: 'Reserved until',
   reason: 'Reason',
-  status: {
+  statuses: {
     pending: 'Under review',
     reserved: 'Reserved',
     rejected: 'Rejected',

@@ -13,6 +13,11 @@ const scenes: Scene[] = [
     },
   },
   {
+    name: 'rent-errors',
+    route: '/rent-calculator',
+    interact: ({ page, t }) => pressButton(page, t('calculators.calculate')),
+  },
+  {
     name: 'loan-calculator',
     route: '/loan-calculator',
     user: NATIONAL,

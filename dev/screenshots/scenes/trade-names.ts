@@ -18,6 +18,15 @@ function createCheckScene(name: string, nameAr: string, nameEn: string): Scene {
 
 const scenes: Scene[] = [
   { name: 'list', route: '/trade-names', user: BUSINESS_OWNER },
+  {
+    name: 'activity-search',
+    route: '/trade-names/new',
+    user: BUSINESS_OWNER,
+    async interact({ page, t }) {
+      await fillField(page, t('tradeActivities.search'), '107');
+      await page.getByRole('button', { name: /107302/ }).waitFor();
+    },
+  },
   createCheckScene('available', 'مخبز الفجر', 'Dawn Bakery'),
   createCheckScene('rejected', 'مخبز دبي', 'Golden Falcon'),
 ];

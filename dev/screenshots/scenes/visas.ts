@@ -12,6 +12,17 @@ const scenes: Scene[] = [
     },
   },
   { name: 'tracking', route: '/visa-tracking?number=201/2026/3456789', user: RESIDENT },
+  {
+    name: 'tracked-list',
+    route: '/visa-tracking',
+    async user(backend) {
+      const user = await backend.signIn();
+      await backend.callApi(user, 'POST', '/tracked-visa-applications', {
+        number: '201/2025/1234567',
+      });
+      return user;
+    },
+  },
 ];
 
 export default scenes;

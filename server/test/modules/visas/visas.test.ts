@@ -50,22 +50,26 @@ it("lists the user's and the dependants' visas, active ones first and by expiry"
 });
 
 describe('POST /tracked-visa-applications', () => {
-  it.each(['201/2025/1234567', '201-2025-1234567', '20120251234567', '201/2025/123 4567', '201/2025/1234567.', '٢٠١ / ٢٠٢٥ / ١٢٣٤٥٦٧'])(
-    'gives an unverified user the history of %s, without a name',
-    async (number) => {
-      const response = await trackApplication(await server.signIn(), number);
+  it.each([
+    '201/2025/1234567',
+    '201-2025-1234567',
+    '20120251234567',
+    '201/2025/123 4567',
+    '201/2025/1234567.',
+    '٢٠١ / ٢٠٢٥ / ١٢٣٤٥٦٧',
+  ])('gives an unverified user the history of %s, without a name', async (number) => {
+    const response = await trackApplication(await server.signIn(), number);
 
-      expect(response.body).toEqual({
-        number: '201/2025/1234567',
-        type: 'residency',
-        status: 'under_review',
-        history: [
-          { status: 'under_review', occurredAt: expect.stringContaining('2027-03-14') },
-          { status: 'submitted', occurredAt: expect.stringContaining('2027-03-12') },
-        ],
-      });
-    },
-  );
+    expect(response.body).toEqual({
+      number: '201/2025/1234567',
+      type: 'residency',
+      status: 'under_review',
+      history: [
+        { status: 'under_review', occurredAt: expect.stringContaining('2027-03-14') },
+        { status: 'submitted', occurredAt: expect.stringContaining('2027-03-12') },
+      ],
+    });
+  });
 
   it.each([
     ['201/2025/0000000', 'not_found'],
