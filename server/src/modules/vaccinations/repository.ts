@@ -15,10 +15,12 @@ export interface ChildKey {
   childId: string;
 }
 
-function convertToDose(row: Selectable<Doses>, today: string): Dose {
+function convertToDose(row: Selectable<Doses>, birthDate: string, today: string): Dose {
   const { vaccineAr, vaccineEn, protectsAgainstAr, protectsAgainstEn, ...dose } = row;
   return {
     ...dose,
+    // Clamped on read, so that a mistyped birthDate overwrites no stored givenDate.
+    givenDate: dose.givenDate !== null && dose.givenDate < birthDate ? birthDate : dose.givenDate,
     vaccine: { ar: vaccineAr, en: vaccineEn },
     protectsAgainst: { ar: protectsAgainstAr, en: protectsAgainstEn },
     status: getDoseStatus(dose, today),
@@ -44,9 +46,11 @@ export async function listChildren(
     .orderBy('doses.id')
     .execute();
 
-  const doses = doseRows.map((row) => convertToDose(row, today));
-  const dosesByChildId = groupBy(doses, (dose) => dose.childId);
-  return children.map((child) => ({ ...child, doses: dosesByChildId.get(child.id) ?? [] }));
+  const doseRowsByChildId = groupBy(doseRows, (row) => row.childId);
+  return children.map((child) => {
+    const rows = doseRowsByChildId.get(child.id) ?? [];
+    return { ...child, doses: rows.map((row) => convertToDose(row, child.birthDate, today)) };
+  });
 }
 
 function createChildNotFoundError(childId: string): ApiError {
@@ -88,20 +92,45 @@ export async function insertChild(
   await transaction.insertInto('doses').values(doseRows).execute();
 }
 
-/** A given dose stays given. Its date changes only if it would precede the new `birthDate`. */
-export async function rescheduleDoses(
+/** Also moves the due dates with `details.birthDate`. */
+export async function updateChildDetails(
   transaction: Database,
   childId: string,
-  birthDate: string,
+  details: ChildRequest,
+): Promise<void> {
+  await transaction.updateTable('children').set(details).where('id', '=', childId).execute();
+  await transaction
+    .updateTable('doses')
+    .set({ dueDate: sql`DATE_ADD(${details.birthDate}, INTERVAL age_months MONTH)` })
+    .where('childId', '=', childId)
+    .execute();
+}
+
+export async function updateGivenDate(
+  transaction: Database,
+  { childId, id }: Dose,
+  givenDate: string | null,
 ): Promise<void> {
   await transaction
     .updateTable('doses')
-    .set({
-      dueDate: sql`DATE_ADD(${birthDate}, INTERVAL age_months MONTH)`,
-      // GREATEST returns NULL for a NULL given_date.
-      givenDate: sql`GREATEST(given_date, DATE(${birthDate}))`,
-    })
+    .set({ givenDate })
     .where('childId', '=', childId)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Records each overdue dose as given on its due date. */
+export async function updateOverdueDoses(
+  transaction: Database,
+  childId: string,
+  today: string,
+): Promise<void> {
+  await transaction
+    .updateTable('doses')
+    .set({ givenDate: sql`due_date` })
+    .where('childId', '=', childId)
+    .where('givenDate', 'is', null)
+    .where('dueDate', '<', today)
     .execute();
 }
 

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { v7 as createUuid } from 'uuid';
 import type { Database } from '../../database/database.js';
 import { runTransaction } from '../../database/transaction.js';
@@ -11,7 +10,9 @@ import {
   getChild,
   insertChild,
   listChildren,
-  rescheduleDoses,
+  updateChildDetails,
+  updateGivenDate,
+  updateOverdueDoses,
   type ChildKey,
 } from './repository.js';
 import { assertValidGivenDate, normalizeChildRequest } from './rules.js';
@@ -68,11 +69,9 @@ export function updateChild(
   key: ChildKey,
   request: ChildRequest,
 ): Promise<Child> {
-  return changeChild(dependencies, key, async (transaction, child, today) => {
-    const details = normalizeChildRequest(request, today);
-    await transaction.updateTable('children').set(details).where('id', '=', child.id).execute();
-    await rescheduleDoses(transaction, child.id, details.birthDate);
-  });
+  return changeChild(dependencies, key, (transaction, child, today) =>
+    updateChildDetails(transaction, child.id, normalizeChildRequest(request, today)),
+  );
 }
 
 export function setGivenDate(
@@ -82,29 +81,19 @@ export function setGivenDate(
   givenDate: string | null,
 ): Promise<Child> {
   return changeChild(dependencies, key, async (transaction, child, today) => {
-    if (!child.doses.some((dose) => dose.id === doseId)) {
+    const dose = child.doses.find(({ id }) => id === doseId);
+    if (!dose) {
       throw new ApiError('not_found', `Child ${child.id} has no dose ${doseId}`);
     }
     if (givenDate !== null) {
       assertValidGivenDate(givenDate, child.birthDate, today);
     }
-    await transaction
-      .updateTable('doses')
-      .set({ givenDate })
-      .where('childId', '=', child.id)
-      .where('id', '=', doseId)
-      .execute();
+    await updateGivenDate(transaction, dose, givenDate);
   });
 }
 
 export function markPastDosesGiven(dependencies: Dependencies, key: ChildKey): Promise<Child> {
-  return changeChild(dependencies, key, async (transaction, child, today) => {
-    await transaction
-      .updateTable('doses')
-      .set({ givenDate: sql`due_date` })
-      .where('childId', '=', child.id)
-      .where('givenDate', 'is', null)
-      .where('dueDate', '<', today)
-      .execute();
-  });
+  return changeChild(dependencies, key, (transaction, child, today) =>
+    updateOverdueDoses(transaction, child.id, today),
+  );
 }

@@ -208,6 +208,16 @@ describe('PUT /children/{id}', () => {
     expect(child.doses[0]).toMatchObject({ status: 'given', givenDate });
   });
 
+  it('restores a givenDate once a mistyped birthDate is corrected', async () => {
+    const { user, childUrl, firstDoseUrl } = await createUserWithChild('2022-12-01');
+    await user.patch(firstDoseUrl, { givenDate: '2022-12-05' });
+    await user.put(childUrl, { name: 'Sami', birthDate: '2026-12-01' });
+
+    const child = (await user.put(childUrl, { name: 'Sami', birthDate: '2022-12-01' })).body;
+
+    expect(child.doses[0].givenDate).toBe('2022-12-05');
+  });
+
   it('rejects a birthDate of tomorrow', async () => {
     const { user, childUrl } = await createUserWithChild();
 
