@@ -8,6 +8,7 @@ import {
   createInstitutionCriteria,
   InstitutionQuery,
   InstitutionTypeQuery,
+  listMatchingLevels,
 } from './search-criteria.js';
 
 const educationRoutes: FastifyPluginAsyncTypebox = async (app) => {
@@ -25,11 +26,16 @@ const educationRoutes: FastifyPluginAsyncTypebox = async (app) => {
         operationId: 'searchInstitutions',
         tags: ['education'],
         summary: 'Search schools or universities by name or area',
+        description: 'An item holds only the levels that match level and the fee range.',
         querystring: InstitutionQuery,
         response: { 200: DirectoryPageOf(Institution) },
       },
     },
-    ({ query }) => institutions.searchEntries(query, createInstitutionCriteria(query)),
+    async ({ query }) => {
+      const page = await institutions.searchEntries(query, createInstitutionCriteria(query));
+      const items = page.items.map((item) => ({ ...item, levels: listMatchingLevels(item, query) }));
+      return { ...page, items };
+    },
   );
 
   app.get(

@@ -28,9 +28,12 @@ export const InstitutionQuery = Type.Object({
 type InstitutionQuery = Static<typeof InstitutionQuery>;
 
 /** Fees differ by level, so one level must satisfy both `level` and the fee range. */
-function hasMatchingLevel({ levels }: Institution, query: InstitutionQuery): boolean {
+export function listMatchingLevels(
+  { levels }: Institution,
+  query: InstitutionQuery,
+): Institution['levels'] {
   const { minFeeFils = 0, maxFeeFils = Infinity } = query;
-  return levels.some(
+  return levels.filter(
     ({ level, annualFeeFils }) =>
       matchesFilter(query.level, [level]) &&
       annualFeeFils >= minFeeFils &&
@@ -38,18 +41,22 @@ function hasMatchingLevel({ levels }: Institution, query: InstitutionQuery): boo
   );
 }
 
-function getStartingFeeFils({ levels }: Institution): number {
-  return Math.min(...levels.map(({ annualFeeFils }) => annualFeeFils));
+function getStartingFeeFils(institution: Institution, query: InstitutionQuery): number {
+  return Math.min(...listMatchingLevels(institution, query).map((level) => level.annualFeeFils));
 }
 
-type Sort = NonNullable<InstitutionQuery['sort']>;
-
-const SORT_VALUE_GETTERS: Record<Sort, (institution: Institution) => number> = {
-  name: () => 0,
-  best_rating: (institution) => RATINGS.indexOf(institution.rating),
-  lowest_fee: getStartingFeeFils,
-  highest_fee: (institution) => -getStartingFeeFils(institution),
-};
+function getSortValue(institution: Institution, query: InstitutionQuery): number {
+  switch (query.sort ?? 'name') {
+    case 'name':
+      return 0;
+    case 'best_rating':
+      return RATINGS.indexOf(institution.rating);
+    case 'lowest_fee':
+      return getStartingFeeFils(institution, query);
+    case 'highest_fee':
+      return -getStartingFeeFils(institution, query);
+  }
+}
 
 export function createInstitutionCriteria(query: InstitutionQuery): SearchCriteria<Institution> {
   return {
@@ -58,7 +65,7 @@ export function createInstitutionCriteria(query: InstitutionQuery): SearchCriter
       matchesFilter(query.rating, [institution.rating]) &&
       matchesFilter(query.curriculum, [institution.curriculum]) &&
       matchesFilter(query.areaId, [institution.area.id]) &&
-      hasMatchingLevel(institution, query),
-    getSortValue: SORT_VALUE_GETTERS[query.sort ?? 'name'],
+      listMatchingLevels(institution, query).length > 0,
+    getSortValue: (institution) => getSortValue(institution, query),
   };
 }
