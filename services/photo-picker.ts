@@ -3,7 +3,6 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  type ImagePickerAsset,
 } from 'expo-image-picker';
 
 /** Keeps a draft's photo far below the 2 MB that Android's AsyncStorage can read back. */
@@ -19,9 +18,13 @@ interface PhotoResult {
   failure?: PhotoFailure;
 }
 
-async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<PhotoResult> {
+async function convertToJpeg(uri: string): Promise<PhotoResult> {
   const context = ImageManipulator.manipulate(uri);
   try {
+    // The picker's own width and height are 0 when the system does not provide them.
+    const original = await context.renderAsync();
+    const { width, height } = original;
+    original.release();
     if (Math.max(width, height) > MAX_EDGE_PIXELS) {
       context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
     }
@@ -45,7 +48,7 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoResult> {
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? await convertToJpeg(asset) : {};
+    return asset ? await convertToJpeg(asset.uri) : {};
   } catch {
     return { failure: source === 'camera' ? 'camera_failed' : 'unreadable' };
   }

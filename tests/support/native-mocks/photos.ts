@@ -15,7 +15,7 @@ export const mockPhotos = {
 };
 
 jest.mock('expo-image-picker', () => {
-  const asset = { uri: 'file:///IMG_1.jpg', mimeType: 'image/heic', width: 3024, height: 4032 };
+  const asset = { uri: 'file:///IMG_1.jpg', mimeType: 'image/heic', width: 0, height: 0 };
   const launchPicker = async () => ({ canceled: false, assets: [asset] });
   return {
     requestCameraPermissionsAsync: async () => ({ granted: mockPhotos.isCameraGranted }),
@@ -29,7 +29,7 @@ jest.mock('expo-image-manipulator', () => {
     if (mockPhotos.convertedBase64 === null) {
       throw new Error('Could not load the image');
     }
-    return { saveAsync: mockPhotos.saveAsync, release: jest.fn() };
+    return { width: 3024, height: 4032, saveAsync: mockPhotos.saveAsync, release: jest.fn() };
   }
   return {
     SaveFormat: { JPEG: 'jpeg' },
