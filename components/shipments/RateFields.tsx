@@ -5,6 +5,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import type { RateValues } from '@/hooks/shipments/use-rate-form';
 import { useLocale } from '@/hooks/use-locale';
 import type { Schema } from '@/types/api';
+import { listSelectOptions } from '@/utils/select-options';
 import { GRAMS_PER_KILOGRAM, parseWeight } from '@/utils/weight';
 
 interface RateFieldsProps {
@@ -18,13 +19,6 @@ export function RateFields({ control, options }: RateFieldsProps): ReactElement 
   const weightLimit = t('shipments.weightLimit', {
     kilograms: maximumWeightGrams / GRAMS_PER_KILOGRAM,
   });
-
-  function createOption({ code, name }: Schema<'ShippingLocation'>): {
-    value: string;
-    label: string;
-  } {
-    return { value: code, label: name[language] };
-  }
 
   function validateWeight(text: string): string | undefined {
     const { error } = parseWeight(text, maximumWeightGrams);
@@ -41,14 +35,14 @@ export function RateFields({ control, options }: RateFieldsProps): ReactElement 
         name="origin"
         rules={{ required: t('shipments.originRequired') }}
         label={t('shipments.origin')}
-        options={origins.map(createOption)}
+        options={listSelectOptions(origins, language)}
       />
       <FormSelectField
         control={control}
         name="destination"
         rules={{ required: t('shipments.destinationRequired') }}
         label={t('shipments.destination')}
-        options={destinations.map(createOption)}
+        options={listSelectOptions(destinations, language)}
       />
       <FormTextField
         control={control}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Typography } from '@/components/ui/Typography';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLocale } from '@/hooks/use-locale';
@@ -17,8 +16,6 @@ export function RateList({ rates }: { rates: Schema<'ShippingRate'>[] }): ReactE
     return <Notice tone="warning" message={t('shipments.noRates')} />;
   }
   return (
-    <>
-      <SectionTitle title={t('shipments.prices')} />
       <RowGroup>
         {rates.map(({ serviceName, deliveryDayCount, priceFils }) => (
           <ListRow
@@ -30,6 +27,5 @@ export function RateList({ rates }: { rates: Schema<'ShippingRate'>[] }): ReactE
           />
         ))}
       </RowGroup>
-    </>
   );
 }

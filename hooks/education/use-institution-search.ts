@@ -4,7 +4,7 @@ import { useDependencies } from '@/context/dependencies';
 import { PUBLIC_QUERY } from '@/services/query-client';
 import type { Schema } from '@/types/api';
 import type { InstitutionQuery } from '@/types/directory';
-import { listAgencyOptions } from '@/utils/filter-options';
+import { listSelectOptions } from '@/utils/select-options';
 import { useDirectorySearch, type DirectorySearch } from '../directory/use-directory-search';
 import { useLocale } from '../use-locale';
 
@@ -47,7 +47,7 @@ export function useInstitutionSearch(
       t('education.level'),
       LEVELS[institutionType].map((value) => ({ value, label: t(`education.levels.${value}`) })),
     ),
-    bindParameter('areaId', t('common.area'), listAgencyOptions(areas?.items ?? [], language)),
+    bindParameter('areaId', t('common.area'), listSelectOptions(areas?.items ?? [], language)),
     // Each bound offers only the amounts that leave a range with the other.
     bindParameter(
       'minFeeFils',

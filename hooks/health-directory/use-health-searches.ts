@@ -4,7 +4,7 @@ import { useDependencies } from '@/context/dependencies';
 import { PUBLIC_QUERY } from '@/services/query-client';
 import type { Schema } from '@/types/api';
 import type { DirectoryControl, DoctorQuery, FacilityQuery } from '@/types/directory';
-import { listAgencyOptions } from '@/utils/filter-options';
+import { listSelectOptions } from '@/utils/select-options';
 import {
   useDirectorySearch,
   type BindParameter,
@@ -23,7 +23,7 @@ function useHealthFilters(bindParameter: BindParameter<HealthFilters>): Director
     bindParameter(
       'specialtyId',
       t('healthDirectory.specialty'),
-      listAgencyOptions(specialties?.items ?? [], language),
+      listSelectOptions(specialties?.items ?? [], language),
     ),
     bindParameter(
       'facilityType',

@@ -1,7 +1,5 @@
-import { useState } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { useDependencies } from '@/context/dependencies';
 import { getResponseBody } from '@/services/api-client';
 import type { Schema } from '@/types/api';
@@ -18,28 +16,21 @@ export interface RateValues {
 interface RateForm {
   control: Control<RateValues>;
   rateAction: Action;
-  /** Null unless the fields still hold the values that were priced. */
-  rates: Schema<'ShippingRate'>[] | null;
 }
 
-export function useRateForm(): RateForm {
+export function useRateForm(onPriced: (rates: Schema<'ShippingRate'>[]) => void): RateForm {
   const { client } = useDependencies();
   const form = useForm<RateValues>({ defaultValues: { origin: '', destination: '', weight: '' } });
-  const { control } = form;
-  const currentValues = useWatch({ control });
-  const [result, setResult] = useState<{ values: RateValues; rates: Schema<'ShippingRate'>[] }>();
 
   const rateAction = useFormAction(form, {
     run: ({ origin, destination, weight }) => {
       const query = { origin, destination, weightGrams: parseWeight(weight).value ?? 0 };
       return getResponseBody(client.GET('/shipping-rates', { params: { query } }));
     },
-    onSuccess: ({ items }, values) => {
+    onSuccess: ({ items }) => {
       Keyboard.dismiss();
-      setResult({ values, rates: items });
+      onPriced(items);
     },
   });
-
-  const rates = result && shallow<object>(result.values, currentValues) ? result.rates : null;
-  return { control, rateAction, rates };
+  return { control: form.control, rateAction };
 }

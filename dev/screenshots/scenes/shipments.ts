@@ -1,6 +1,7 @@
 import { fillField, pressButton, type Scene } from '../scene';
 
 const scenes: Scene[] = [
+  { name: 'start', route: '/shipments' },
   { name: 'timeline', route: '/shipments?number=RB123456785GB' },
   { name: 'check-digit', route: '/shipments?number=RB123456786US' },
   {

@@ -26,7 +26,7 @@ const TARIFFS_BY_ZONE = {
   ],
 };
 
-const LOCATION_ROWS: [code: string, zone: keyof typeof TARIFFS_BY_ZONE, ar: string, en: string][] =
+const LOCATION_ROWS: [id: string, zone: keyof typeof TARIFFS_BY_ZONE, ar: string, en: string][] =
   [
     ['AE-DU', 'domestic', 'دبي', 'Dubai'],
     ['AE-AZ', 'domestic', 'أبوظبي', 'Abu Dhabi'],
@@ -56,8 +56,7 @@ const LOCATION_ROWS: [code: string, zone: keyof typeof TARIFFS_BY_ZONE, ar: stri
     ['US', 'worldwide', 'الولايات المتحدة', 'United States'],
   ];
 
-export const DESTINATIONS = LOCATION_ROWS.map(([code, zone, ar, en]) => ({
-  code,
+export const DESTINATIONS = LOCATION_ROWS.map(([id, zone, ar, en]) => ({ id,
   zone,
   name: { ar, en },
 }));
@@ -68,8 +67,8 @@ export function calculateRates(
   destination: string,
   weightGrams: number,
 ): ShippingRate[] {
-  const zone = DESTINATIONS.find(({ code }) => code === destination)?.zone;
-  if (!zone || !ORIGINS.some(({ code }) => code === origin) || weightGrams > MAXIMUM_WEIGHT_GRAMS) {
+  const zone = DESTINATIONS.find(({ id }) => id === destination)?.zone;
+  if (!zone || !ORIGINS.some(({ id }) => id === origin) || weightGrams > MAXIMUM_WEIGHT_GRAMS) {
     return [];
   }
   const extraStepCount = Math.ceil(weightGrams / WEIGHT_STEP_GRAMS) - 1;

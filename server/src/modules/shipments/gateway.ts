@@ -21,7 +21,7 @@ export const Shipment = Type.Object(
 export type Shipment = Static<typeof Shipment>;
 
 const ShippingLocation = Type.Object(
-  { code: AgencyReference, name: LocalizedText },
+  { id: AgencyReference, name: LocalizedText },
   { title: 'ShippingLocation' },
 );
 
