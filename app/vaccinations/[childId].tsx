@@ -1,9 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NotFoundScreen } from '@/components/root/NotFoundScreen';
-import { LoadingRows } from '@/components/ui/LoadingRows';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { RecordScreen } from '@/components/root/RecordScreen';
 import { ChildActions } from '@/components/vaccinations/ChildActions';
 import { VaccinationPlan } from '@/components/vaccinations/VaccinationPlan';
 import { useLocale } from '@/hooks/use-locale';
@@ -14,20 +11,14 @@ export default function VaccinationPlanScreen(): ReactElement {
   const { childId } = useLocalSearchParams();
   const childrenQuery = useChildren();
   const child = childrenQuery.data?.items.find(({ id }) => id === childId);
-
-  // A cached list lacks a child added on another phone until its refetch ends.
-  if (childrenQuery.data && !child && !childrenQuery.isFetching) {
-    return <NotFoundScreen />;
-  }
   return (
-    <Screen
+    <RecordScreen
       title={child?.name ?? t('vaccinations.title')}
+      query={childrenQuery}
+      record={child}
       headerTrailing={child && <ChildActions child={child} />}
-      onRefresh={childrenQuery.refetch}
     >
-      <QueryView query={childrenQuery}>
-        {() => (child ? <VaccinationPlan child={child} /> : <LoadingRows />)}
-      </QueryView>
-    </Screen>
+      {(loadedChild) => <VaccinationPlan child={loadedChild} />}
+    </RecordScreen>
   );
 }

@@ -56,6 +56,7 @@ export function SubmissionListScreen<Item extends Submission>({
     <Screen
       title={t(`${area}.title`)}
       isScrollable={!hasItems}
+      onRefresh={query.refetch}
       footer={
         <Button
           icon="add"

@@ -57,6 +57,7 @@ it("adds the chosen day of an event to the phone's calendar", async () => {
     {
       title: 'Lantern Festival',
       location: 'Al Ghaf Park',
+      notes: expect.stringMatching(/^\d+:\d\d\sPM – \d+:\d\d\sPM\n/),
       startDate: new Date(`${TODAY}T00:00:00`),
     },
   ]);

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { BrowserMap } from '@/dev/browser/BrowserMap';
 import { backend, launchApp, readDeviceStorage, restartApp } from '../support/app';
@@ -58,6 +59,21 @@ describe('feedback', () => {
 
     expect(screen.getByText(/^FB-\d{6}$/)).toBeVisible();
     expect(screen.getByText('Submitted')).toBeVisible();
+  });
+
+  it('copies the ticket number', async () => {
+    await fillComplaint();
+    await submitForm();
+
+    await pressButton('Copy Ticket number');
+
+    expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^FB-\d{6}$/));
+  });
+
+  it('shows the not-found screen for a link with a malformed id', async () => {
+    await launchApp({ route: '/feedback/unknown', user: await backend.signIn() });
+
+    expect(await screen.findByText('Page not found')).toBeVisible();
   });
 
   it('lists a new ticket under My tickets', async () => {

@@ -38,6 +38,16 @@ const scenes: Scene[] = [
       await page.getByText(t('feedback.number')).waitFor();
     },
   },
+  {
+    name: 'feedback-draft',
+    route: '/feedback/new',
+    user: RESIDENT,
+    async interact(context) {
+      await fillComplaint(context);
+      await context.page.reload();
+      await pressButton(context.page, context.t('submissions.discard'));
+    },
+  },
   { name: 'violations-empty', route: '/violations', user: NATIONAL },
   { name: 'violations-form', route: '/violations/new', user: RESIDENT },
   {

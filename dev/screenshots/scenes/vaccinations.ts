@@ -31,6 +31,15 @@ const scenes: Scene[] = [
     },
   },
   {
+    name: 'remove',
+    route,
+    user: RESIDENT,
+    async interact({ page, t }) {
+      await pressButton(page, 'Sami');
+      await pressButton(page, t('vaccinations.remove', { name: 'Sami' }));
+    },
+  },
+  {
     name: 'past-doses',
     route,
     async user(backend) {
