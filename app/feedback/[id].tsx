@@ -7,5 +7,7 @@ import { getTicketHeading } from '@/services/submission-headings';
 export default function FeedbackTicketScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const ticketQuery = useFeedbackTicket(id);
-  return <SubmissionDetailScreen area="feedback" query={ticketQuery} getHeading={getTicketHeading} />;
+  return (
+    <SubmissionDetailScreen area="feedback" query={ticketQuery} getHeading={getTicketHeading} />
+  );
 }

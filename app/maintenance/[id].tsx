@@ -7,5 +7,11 @@ import { getMaintenanceHeading } from '@/services/submission-headings';
 export default function MaintenanceRequestScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const requestQuery = useMaintenanceRequest(id);
-  return <SubmissionDetailScreen area="maintenance" query={requestQuery} getHeading={getMaintenanceHeading} />;
+  return (
+    <SubmissionDetailScreen
+      area="maintenance"
+      query={requestQuery}
+      getHeading={getMaintenanceHeading}
+    />
+  );
 }

@@ -16,14 +16,12 @@ interface RateFieldsProps {
 export function RateFields({ control, options }: RateFieldsProps): ReactElement {
   const { t, language } = useLocale();
   const { origins, destinations, maximumWeightGrams } = options;
-  const weightLimit = t('shipments.weightLimit', {
-    kilograms: maximumWeightGrams / GRAMS_PER_KILOGRAM,
-  });
+  const weightLimit = { kilograms: maximumWeightGrams / GRAMS_PER_KILOGRAM };
 
   function validateWeight(text: string): string | undefined {
     const { error } = parseWeight(text, maximumWeightGrams);
     if (error === 'too_large') {
-      return weightLimit;
+      return t('shipments.weightAboveLimit', weightLimit);
     }
     return error ? t(`numbers.${error}`) : undefined;
   }
@@ -49,7 +47,7 @@ export function RateFields({ control, options }: RateFieldsProps): ReactElement 
         name="weight"
         rules={{ validate: validateWeight }}
         label={t('shipments.weight')}
-        hint={weightLimit}
+        hint={t('shipments.weightLimit', weightLimit)}
         isLeftToRight
         keyboardType="decimal-pad"
         autoComplete="off"

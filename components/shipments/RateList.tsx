@@ -16,16 +16,16 @@ export function RateList({ rates }: { rates: Schema<'ShippingRate'>[] }): ReactE
     return <Notice tone="warning" message={t('shipments.noRates')} />;
   }
   return (
-      <RowGroup>
-        {rates.map(({ serviceName, deliveryDayCount, priceFils }) => (
-          <ListRow
-            key={serviceName.en}
-            icon="local-shipping"
-            title={serviceName[language]}
-            subtitle={t('shipments.deliveryDays', { count: deliveryDayCount })}
-            trailing={<Typography weight="bold">{formatAmount(priceFils)}</Typography>}
-          />
-        ))}
-      </RowGroup>
+    <RowGroup>
+      {rates.map(({ serviceName, deliveryDayCount, priceFils }) => (
+        <ListRow
+          key={serviceName.en}
+          icon="local-shipping"
+          title={serviceName[language]}
+          subtitle={t('shipments.deliveryDays', { count: deliveryDayCount })}
+          trailing={<Typography weight="bold">{formatAmount(priceFils)}</Typography>}
+        />
+      ))}
+    </RowGroup>
   );
 }

@@ -66,5 +66,5 @@ it('shows the price and delivery time for a weight in Arabic-Indic digits', asyn
 it('names the limit for a weight above it', async () => {
   await requestRates('31');
 
-  expect(await screen.findByRole('alert', { name: /up to 30 kg/ })).toBeVisible();
+  expect(await screen.findByText('Enter 30 kg or less')).toBeVisible();
 });

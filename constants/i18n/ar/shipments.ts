@@ -22,6 +22,7 @@ export const shipments: ArabicDictionary<typeof english> = {
   destinationRequired: 'اختر وجهة الطرد',
   weight: 'الوزن بالكيلوجرام',
   weightLimit: 'أقصى وزن للطرد {{kilograms, number}} كجم',
+  weightAboveLimit: 'أدخل وزنًا لا يزيد على {{kilograms, number}} كجم',
   showPrices: 'عرض الأسعار',
   prices: 'الأسعار',
   noRates: 'لا تتوفر خدمة لهذا الطرد. جرّب وجهة أخرى أو وزنًا أقل.',

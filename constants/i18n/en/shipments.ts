@@ -19,6 +19,7 @@ export const shipments = {
   destinationRequired: 'Choose where the parcel is going',
   weight: 'Weight in kg',
   weightLimit: 'A parcel can weigh up to {{kilograms, number}} kg',
+  weightAboveLimit: 'Enter {{kilograms, number}} kg or less',
   showPrices: 'Show prices',
   prices: 'Prices',
   noRates: 'No service takes this parcel. Try another destination or a lower weight.',

@@ -33,7 +33,10 @@ const educationRoutes: FastifyPluginAsyncTypebox = async (app) => {
     },
     async ({ query }) => {
       const page = await institutions.searchEntries(query, createInstitutionCriteria(query));
-      const items = page.items.map((item) => ({ ...item, levels: listMatchingLevels(item, query) }));
+      const items = page.items.map((item) => ({
+        ...item,
+        levels: listMatchingLevels(item, query),
+      }));
       return { ...page, items };
     },
   );

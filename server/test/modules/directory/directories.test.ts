@@ -182,7 +182,9 @@ describe('education filters', () => {
 
     const levels = (await listSchools({ minFeeFils })).flatMap((school) => school.levels);
 
-    expect(listDistinctValues(levels, (level) => level.annualFeeFils >= minFeeFils)).toEqual([true]);
+    expect(listDistinctValues(levels, (level) => level.annualFeeFils >= minFeeFils)).toEqual([
+      true,
+    ]);
   });
 });
 
