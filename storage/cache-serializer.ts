@@ -13,6 +13,7 @@ const MAX_TOTAL_BYTES = 900_000;
  */
 const ESSENTIAL_PATHS: (keyof paths)[] = [
   '/prayer-times',
+  '/deadlines',
   '/tenancy-contracts',
   '/visas',
   '/bills',

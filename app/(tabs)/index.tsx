@@ -10,6 +10,7 @@ import { PendingPaymentNotice } from '@/components/payments/PendingPaymentNotice
 import { StaleDataNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useDeadlinePrefetch } from '@/hooks/deadlines/use-deadline-prefetch';
 import { useHome } from '@/hooks/home/use-home';
 import { useLocale } from '@/hooks/use-locale';
 import { preferencesStore } from '@/stores/preferences-store';
@@ -18,6 +19,7 @@ export default function HomeScreen(): ReactElement {
   const { t } = useLocale();
   // Other screens refresh the records behind Home, so a return to this tab refetches stale data.
   const homeQuery = useHome({ isEnabled: useIsFocused() });
+  useDeadlinePrefetch(homeQuery);
   const hasCompletedOnboarding = useStore(
     preferencesStore,
     (state) => state.hasCompletedOnboarding,

@@ -2,16 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocale } from '@/hooks/use-locale';
 import { getErrorCode, getErrorMessage } from '@/services/api-error';
+import type { QueryState } from '@/types/query-state';
 import { LoadingRows } from './LoadingRows';
 import { Notice } from './Notice';
 import { StateMessage } from './StateMessage';
-
-interface QueryState<Data> {
-  data: Data | undefined;
-  error: unknown;
-  dataUpdatedAt: number;
-  refetch: () => Promise<unknown>;
-}
 
 /** Says why the data on screen may be out of date, and since when. */
 export function StaleDataNotice({ query }: { query: QueryState<unknown> }): ReactElement | null {

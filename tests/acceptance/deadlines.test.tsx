@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { DAY_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { TEST_LOGINS } from '@/server/dev/test-logins';
 import { backend, launchApp, restartApp, setPhoneTime, waitUntilCached } from '../support/app';
-import { createUserWithBill } from '../support/bills';
+import { createUserWithBill, DUE_DATE } from '../support/bills';
 import { setOnline } from '../support/network';
 import { payByCard, pressButton, pressControl } from '../support/user-actions';
 
@@ -45,9 +45,24 @@ it.each([
   expect(await screen.findByRole(role, { name })).toBeVisible();
 });
 
+it('lists a new deadline offline that Home has no room for', async () => {
+  const user = await createUserWithBill();
+  await backend.linkNewAccount(user, 'telecom_a', [{ amountDueFils: 100, dueDate: DUE_DATE }]);
+  await launchApp({ user });
+  await waitUntilCached('/deadlines');
+  await backend.linkNewAccount(user, 'telecom_b', [{ amountDueFils: 100, dueDate: '2099-01-01' }]);
+  setPhoneTime(Date.now() + MINUTE_MS);
+  await restartApp();
+  await waitUntilCached('2099-01-01');
+  setOnline(false);
+
+  await pressButton('See all');
+
+  expect(await screen.findByText('Mawja Mobile bill')).toBeVisible();
+});
+
 it('regroups the cached list offline once a deadline has passed', async () => {
   await launchApp({ user: await createUserWithBill() });
-  await pressButton('See all');
   await waitUntilCached('/deadlines');
   setOnline(false);
   setPhoneTime(Date.now() + 12 * DAY_MS);

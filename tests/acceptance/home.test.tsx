@@ -1,16 +1,28 @@
 import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '@/constants/time';
 import { createVehicleOwner } from '@/dev/backend/vehicles';
-import { backend, launchApp, restartApp, setPhoneTime, waitUntilCached } from '../support/app';
+import { backend, launchApp, restartApp, setPhoneTime, waitUntilCached, waitUntilFetched } from '../support/app';
 import { createUserWithBill, DUE_DATE, listPayments } from '../support/bills';
 import { hangRequest, interceptRequests, sentRequests } from '../support/network';
 import { fillCard, payByCard, pressButton, pressControl } from '../support/user-actions';
 
-it('shows the total due, the next prayer and the weather from one read', async () => {
+it('shows the total due, the next prayer and the weather', async () => {
   await launchApp({ user: await createUserWithBill() });
 
   expect(await screen.findByText('AED 612.40')).toBeVisible();
   expect(screen.getByText(/^(Fajr|Dhuhr|Asr|Maghrib|Isha) \d+:\d\d [AP]M$/)).toBeVisible();
   expect(screen.getByText(/\d+°/)).toBeVisible();
+});
+
+it('refreshes a warm cache with one request', async () => {
+  await launchApp({ user: await createUserWithBill() });
+  await waitUntilCached('/deadlines');
+  setPhoneTime(Date.now() + DAY_MS);
+  sentRequests.length = 0;
+
+  await restartApp();
+  await waitUntilFetched();
+
   expect(sentRequests.filter((request) => !request.includes('/push'))).toEqual(['GET /home']);
 });
 
@@ -44,6 +56,15 @@ it('shows nothing due after "Pay all"', async () => {
   await pressButton('Done');
 
   expect(await screen.findByText('Nothing is due right now')).toBeVisible();
+});
+
+it('shows the error of "Pay all" when every agency with a debt is unavailable', async () => {
+  await launchApp({ user: await createUserWithBill() });
+  await backend.setFault('electricity_water', 'unavailable');
+
+  await pressButton('Pay all');
+
+  expect(await screen.findByRole('alert', { name: /temporarily unavailable/ })).toBeVisible();
 });
 
 describe('with a bill of AED 100.00 and a fine of AED 300.00', () => {

@@ -62,7 +62,7 @@ it('drops the oldest queries from a full cache', async () => {
   expect(queryClient.getQueryData(getReceiptKey(RECEIPT_COUNT))).toBeDefined();
 });
 
-it.each(['/home', '/bills', '/visas', '/tenancy-contracts', '/prayer-times'])(
+it.each(['/home', '/bills', '/visas', '/tenancy-contracts', '/deadlines', '/prayer-times'])(
   'keeps %s in a full cache although it is the oldest and largest query',
   async (path) => {
     queryClient.setQueryData(['get', path], RESPONSE_BODY.repeat(2), { updatedAt: 1 });

@@ -1,8 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { getSession } from '../../plugins/authentication.js';
-import { ListOf } from '../../schemas/builders.js';
-import { Deadline } from './schemas.js';
-import { convertToDeadline, listUserDeadlineRows } from './service.js';
+import { DeadlineList } from './schemas.js';
+import { convertToDeadline, hashDeadlineRows, listUserDeadlineRows } from './service.js';
 
 const deadlineRoutes: FastifyPluginAsyncTypebox = async (app) => {
   app.get(
@@ -12,12 +11,12 @@ const deadlineRoutes: FastifyPluginAsyncTypebox = async (app) => {
         operationId: 'listDeadlines',
         tags: ['deadlines'],
         summary: "List the user's deadlines, soonest first, without calling an agency",
-        response: { 200: ListOf(Deadline) },
+        response: { 200: DeadlineList },
       },
     },
     async (request) => {
       const rows = await listUserDeadlineRows(app.dependencies, getSession(request).userId);
-      return { items: rows.map(convertToDeadline) };
+      return { items: rows.map(convertToDeadline), hash: hashDeadlineRows(rows) };
     },
   );
 };

@@ -23,3 +23,11 @@ export const Deadline = Type.Object(
   { title: 'Deadline', description: "The recordId of a vaccination is the child's id." },
 );
 export type Deadline = Static<typeof Deadline>;
+
+export const DeadlineList = Type.Object(
+  {
+    items: Type.Array(Deadline),
+    hash: Type.String({ description: 'Changes whenever items does.' }),
+  },
+  { title: 'DeadlineList' },
+);

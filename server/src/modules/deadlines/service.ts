@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Dependencies } from '../../dependencies.js';
 import { getCityDate } from '../../utils/city-date.js';
 import { describeDeadline } from './deadline-text.js';
@@ -15,4 +16,8 @@ export function listUserDeadlineRows(
 
 export function convertToDeadline(row: DeadlineRow): Deadline {
   return { ...row, ...describeDeadline(row) };
+}
+
+export function hashDeadlineRows(rows: DeadlineRow[]): string {
+  return hash('sha256', JSON.stringify(rows), 'base64url');
 }

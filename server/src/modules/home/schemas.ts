@@ -20,6 +20,9 @@ export const Home = Type.Object(
       maxItems: HOME_DEADLINE_COUNT,
       description: 'The most urgent.',
     }),
+    deadlineListHash: Nullable(
+      Type.String({ description: 'The hash that GET /deadlines would return.' }),
+    ),
     linkedAccountCount: Type.Integer(),
     unreadCount: Type.Integer(),
     prayerDays: Type.Array(PrayerDay, { description: 'Up to seven days, starting today.' }),

@@ -1,13 +1,12 @@
 import type { Database } from '../../database/database.js';
 import type { Dependencies } from '../../dependencies.js';
-import { convertToDeadline, listUserDeadlineRows } from '../deadlines/service.js';
+import { convertToDeadline, hashDeadlineRows, listUserDeadlineRows } from '../deadlines/service.js';
 import { extractDebts } from '../debts/service.js';
 import { getUser } from '../profile/repository.js';
 import { HOME_DEADLINE_COUNT, type Home } from './schemas.js';
 
 type RecordCounts = Pick<Home, 'linkedAccountCount' | 'unreadCount'>;
-type UserSummary = RecordCounts &
-  Pick<Home, 'user' | 'totalDueFils' | 'dueBillCount' | 'dueFineCount' | 'deadlines'>;
+type UserSummary = Omit<Home, 'prayerDays' | 'weather' | 'unavailableAgencies' | 'minimumAppVersion'>;
 
 export const GUEST_SUMMARY: UserSummary = {
   user: null,
@@ -15,6 +14,7 @@ export const GUEST_SUMMARY: UserSummary = {
   dueBillCount: 0,
   dueFineCount: 0,
   deadlines: [],
+  deadlineListHash: null,
   linkedAccountCount: 0,
   unreadCount: 0,
 };
@@ -55,5 +55,6 @@ export async function getUserSummary(
     dueBillCount: debts.filter(({ kind }) => kind === 'bill').length,
     dueFineCount: debts.filter(({ kind }) => kind === 'fine').length,
     deadlines: deadlineRows.slice(0, HOME_DEADLINE_COUNT).map(convertToDeadline),
+    deadlineListHash: hashDeadlineRows(deadlineRows),
   };
 }

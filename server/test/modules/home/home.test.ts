@@ -56,6 +56,14 @@ it('lists the two most urgent deadlines', async () => {
   expect(deadlines).toMatchObject([{ dueDate: '2027-03-10' }, { dueDate: '2027-03-20' }]);
 });
 
+it('gives the hash of the deadline list', async () => {
+  const { user } = await createUserWithDeadline(server, 'bill', 10);
+
+  const { deadlineListHash } = (await user.get('/home')).body;
+
+  expect(deadlineListHash).toBe((await user.get('/deadlines')).body.hash);
+});
+
 it('stays under 8 KB for a user with many records and the longest texts', async () => {
   const user = await signInVerified(server);
   const longestText = '𠮷'.repeat(200);
