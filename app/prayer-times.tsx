@@ -5,7 +5,7 @@ import { PrayerTimetable } from '@/components/prayer-times/PrayerTimetable';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { usePrayerMonth } from '@/hooks/prayer-times/use-prayer-days';
+import { usePrayerDay } from '@/hooks/prayer-times/use-prayer-days';
 import { useLocale } from '@/hooks/use-locale';
 import { useToday } from '@/hooks/use-now';
 import { addDaysToDate } from '@/utils/city-date';
@@ -14,13 +14,12 @@ export default function PrayerTimesScreen(): ReactElement {
   const { t } = useLocale();
   const [dayOffset, setDayOffset] = useState(0);
   const date = addDaysToDate(useToday(), dayOffset);
-  const monthQuery = usePrayerMonth(date);
-  const day = monthQuery.data?.items.find((item) => item.date === date);
+  const dayQuery = usePrayerDay(date);
 
   return (
     <Screen
       title={t('prayerTimes.title')}
-      onRefresh={monthQuery.refetch}
+      onRefresh={dayQuery.refetch}
       headerTrailing={
         dayOffset !== 0 && (
           <Button variant="link" label={t('common.today')} onPress={() => setDayOffset(0)} />
@@ -30,10 +29,10 @@ export default function PrayerTimesScreen(): ReactElement {
       <NextPrayerCard />
       <DaySelector
         date={date}
-        hijriDate={day?.hijriDate}
+        hijriDate={dayQuery.data?.hijriDate}
         onStep={(step) => setDayOffset(dayOffset + step)}
       />
-      <QueryView query={monthQuery}>{() => day && <PrayerTimetable day={day} />}</QueryView>
+      <QueryView query={dayQuery}>{(day) => <PrayerTimetable day={day} />}</QueryView>
     </Screen>
   );
 }

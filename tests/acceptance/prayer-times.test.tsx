@@ -43,6 +43,19 @@ it("names tomorrow's Fajr after Isha on the last day of a month, offline", async
   expect(await screen.findByText(/^Fajr 5:\d\d AM$/)).toBeVisible();
 });
 
+it("shows today's timetable offline after only Home has loaded", async () => {
+  // Home's week starts on the server's date. setPhoneTime does not affect the Date constructor.
+  setPhoneTime(new Date().getTime());
+  await launchApp();
+  await waitUntilCached('hijriDate');
+  setOnline(false);
+
+  await restartApp('/prayer-times');
+
+  expect(await screen.findByText('Sunrise')).toBeVisible();
+  expect(screen.getByText(/Last updated/)).toBeVisible();
+});
+
 it("schedules a prayer's reminders at the city's instants", async () => {
   await launchApp({ route: '/prayer-times' });
 
