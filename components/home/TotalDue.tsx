@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionNotice } from '@/components/ui/ActionButton';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
@@ -64,7 +63,6 @@ export function TotalDue({ home }: { home: Schema<'Home'> | undefined }): ReactE
     );
   }
   return (
-    <>
       <View style={tw(ROW_CLASS_NAME, 'justify-between')}>
         <View accessible style={tw('shrink')}>
           <Typography variant="caption" color="textMuted">
@@ -83,7 +81,5 @@ export function TotalDue({ home }: { home: Schema<'Home'> | undefined }): ReactE
           isDisabled={payAllAction.isOffline}
         />
       </View>
-      <ActionNotice action={payAllAction} />
-    </>
   );
 }

@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
 
 /** Says why an action is disabled, why it failed, or that its agency is unavailable. */
-export function ActionNotice({ action }: { action: Action<never> }): ReactElement | null {
+function ActionNotice({ action }: { action: Action }): ReactElement | null {
   const { t } = useLocale();
   const isServiceUnavailable = use(ServiceOutageContext);
   if (action.isOffline) {

@@ -5,12 +5,14 @@ import { openCheckout } from '@/services/checkout';
 import { showToast } from '@/stores/toast-store';
 import { MAX_CHECKOUT_ITEMS } from '@/utils/checkout-items';
 import { useAction, type Action } from '../use-action';
+import { useErrorToast } from '../use-error-toast';
 import { useLocale } from '../use-locale';
 
 /** Confirms the current bills and fines with their agencies, then opens the Payment screen. */
 export function usePayAll(): Action {
   const { client } = useDependencies();
   const { t } = useLocale();
+  const showErrorToast = useErrorToast();
 
   return useAction({
     run: async () => {
@@ -31,5 +33,7 @@ export function usePayAll(): Action {
         omittedAgencies: unavailableAgencies,
       });
     },
+    // Home stays mounted, so an inline error would outlive its cause.
+    onError: showErrorToast,
   });
 }
