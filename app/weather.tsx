@@ -5,14 +5,14 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { HourlyForecast } from '@/components/weather/HourlyForecast';
 import { WeatherSummary } from '@/components/weather/WeatherSummary';
 import { useLocale } from '@/hooks/use-locale';
-import { useWeather } from '@/hooks/weather/use-weather';
+import { useForecast } from '@/hooks/weather/use-forecast';
 
 export default function WeatherScreen(): ReactElement {
   const { t } = useLocale();
-  const weatherQuery = useWeather();
+  const forecastQuery = useForecast();
   return (
-    <Screen title={t('weather.title')} onRefresh={weatherQuery.refetch}>
-      <QueryView query={weatherQuery}>
+    <Screen title={t('weather.title')} onRefresh={forecastQuery.refetch}>
+      <QueryView query={forecastQuery}>
         {(forecast) => (
           <>
             <WeatherSummary forecast={forecast} />

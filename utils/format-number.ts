@@ -13,7 +13,7 @@ export function formatDirhams(amountFils: number): string {
   return formatNumber(amountFils / 100, 2);
 }
 
-export function formatTemperature(celsius: number): string {
+export function formatDegrees(celsius: number): string {
   return isolateLeftToRight(`${celsius}°`);
 }
 

@@ -9,7 +9,7 @@ import { WeatherSummary } from '@/components/weather/WeatherSummary';
 import { useMonthEvents } from '@/hooks/events/use-month-events';
 import { useLocale } from '@/hooks/use-locale';
 import { useToday } from '@/hooks/use-now';
-import { useWeather } from '@/hooks/weather/use-weather';
+import { useForecast } from '@/hooks/weather/use-forecast';
 import { listEventsOnDate } from '@/utils/city-events';
 
 export default function EventsScreen(): ReactElement {
@@ -17,7 +17,7 @@ export default function EventsScreen(): ReactElement {
   const today = useToday();
   const [date, setDate] = useState(today);
   const eventsQuery = useMonthEvents(date);
-  const { data: forecast, refetch: refetchWeather } = useWeather();
+  const { data: forecast, refetch: refetchForecast } = useForecast();
   const events = eventsQuery.data?.items ?? [];
 
   function describeEvents(day: string): string | null {
@@ -28,7 +28,7 @@ export default function EventsScreen(): ReactElement {
   return (
     <Screen
       title={t('events.title')}
-      onRefresh={() => Promise.all([eventsQuery.refetch(), refetchWeather()])}
+      onRefresh={() => Promise.all([eventsQuery.refetch(), refetchForecast()])}
       headerTrailing={
         date !== today && (
           <Button variant="link" label={t('common.today')} onPress={() => setDate(today)} />

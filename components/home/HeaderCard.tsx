@@ -13,7 +13,7 @@ import { useNowMs } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
 import type { Schema } from '@/types/api';
 import { getCityDate } from '@/utils/city-date';
-import { formatTemperature } from '@/utils/format-number';
+import { formatDegrees } from '@/utils/format-number';
 import { getGivenName, getPartOfDay } from '@/utils/greeting';
 import { findNextPrayer } from '@/utils/prayer-times';
 import { TotalDue } from './TotalDue';
@@ -23,12 +23,10 @@ export function HeaderCard({ home }: { home: Schema<'Home'> | undefined }): Reac
   const { t, formatDate } = useLocale();
   const nowMs = useNowMs(MINUTE_MS);
   const today = getCityDate(nowMs);
-  const cachedPrayerDays = useUpcomingPrayerDays({ shouldFetch: false });
+  const nextPrayer = findNextPrayer(useUpcomingPrayerDays({ shouldFetch: false }), nowMs);
 
   const greeting = t(`home.greetings.${getPartOfDay(nowMs)}`);
   const fullName = home?.user?.fullName;
-  const nextPrayer =
-    findNextPrayer(home?.prayerDays ?? [], nowMs) ?? findNextPrayer(cachedPrayerDays, nowMs);
   const weather =
     home?.weather && getCityDate(home.weather.startsAt) === today ? home.weather : null;
 
@@ -61,7 +59,7 @@ export function HeaderCard({ home }: { home: Schema<'Home'> | undefined }): Reac
         {weather && (
           <Chip
             icon={WEATHER_ICONS[weather.condition]}
-            label={`${formatTemperature(weather.temperatureCelsius)} ${t(`weather.conditions.${weather.condition}`)}`}
+            label={`${formatDegrees(weather.temperatureCelsius)} ${t(`weather.conditions.${weather.condition}`)}`}
             onPress={() => router.navigate('/weather')}
           />
         )}

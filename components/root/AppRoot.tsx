@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DependenciesContext } from '@/context/dependencies';
 import { ThemeContext } from '@/context/theme';
 import { useAppStartup } from '@/hooks/root/use-app-startup';
+import { useDeviceSignals } from '@/hooks/root/use-device-signals';
 import { usePreferredTheme } from '@/hooks/root/use-preferred-theme';
-import { useDeviceSignals } from '@/hooks/use-device-signals';
 import { useLocale } from '@/hooks/use-locale';
 import type { Dependencies } from '@/services/create-dependencies';
 

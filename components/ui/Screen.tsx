@@ -4,7 +4,6 @@ import { SCREEN_MARGIN } from '@/constants/theme';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { useTheme } from '@/hooks/use-theme';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
-import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollArea } from './ScrollArea';
 
@@ -12,6 +11,7 @@ interface ScreenProps {
   /** Without a title the screen has no header. */
   title?: string;
   headerTrailing?: ReactNode;
+  /** The primary action. It stays below the content, above the keyboard or the tab bar. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   /** Pass false when the content is a RowList, which scrolls by itself. */
@@ -47,7 +47,7 @@ export function Screen({
         ) : (
           <View style={tw('flex-1 gap-3')}>{children}</View>
         )}
-        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+        {footer ? <View style={[tw('gap-2 pt-3'), { paddingBottom: contentBottom }]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingArea>
   );

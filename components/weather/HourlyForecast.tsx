@@ -7,7 +7,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { useRemainingHours } from '@/hooks/weather/use-remaining-hours';
 import type { Schema } from '@/types/api';
 import { joinDetails } from '@/utils/characters';
-import { formatTemperature } from '@/utils/format-number';
+import { formatDegrees } from '@/utils/format-number';
 
 export function HourlyForecast({ forecast }: { forecast: Schema<'Forecast'> }): ReactElement {
   const { t, formatTime } = useLocale();
@@ -21,7 +21,7 @@ export function HourlyForecast({ forecast }: { forecast: Schema<'Forecast'> }): 
           title={joinDetails(formatTime(startsAt), t(`weather.conditions.${condition}`))}
           subtitle={t('weather.details', { humidityPercent, windSpeedKph })}
           trailing={
-            <Typography variant="section">{formatTemperature(temperatureCelsius)}</Typography>
+            <Typography variant="section">{formatDegrees(temperatureCelsius)}</Typography>
           }
         />
       ))}

@@ -4,7 +4,7 @@ import { WEATHER_ICONS } from '@/constants/weather-icons';
 import { useLocale } from '@/hooks/use-locale';
 import { useRemainingHours } from '@/hooks/weather/use-remaining-hours';
 import type { Schema } from '@/types/api';
-import { formatTemperature } from '@/utils/format-number';
+import { formatDegrees } from '@/utils/format-number';
 
 export function WeatherSummary({
   forecast,
@@ -23,10 +23,10 @@ export function WeatherSummary({
     <HighlightCard
       icon={WEATHER_ICONS[currentHour.condition]}
       label={formatDate(forecast.date, 'EEEE d MMMM')}
-      value={`${formatTemperature(currentHour.temperatureCelsius)} ${conditionName}`}
+      value={`${formatDegrees(currentHour.temperatureCelsius)} ${conditionName}`}
       detail={t('weather.range', {
-        high: formatTemperature(Math.max(...temperatures)),
-        low: formatTemperature(Math.min(...temperatures)),
+        high: formatDegrees(Math.max(...temperatures)),
+        low: formatDegrees(Math.min(...temperatures)),
       })}
     />
   );
