@@ -7,15 +7,16 @@ import { deleteUnlinkedBills } from '../bills/repository.js';
 import { refreshBills } from '../bills/service.js';
 import { deleteUnownedFines } from '../fines/repository.js';
 import { refreshFines } from '../fines/service.js';
-import { refreshIdentityRecords } from '../identity/identity-records.js';
+import { refreshIdentityRecords, type IdentityRecordSource } from '../identity/identity-records.js';
 import { LICENCE_SOURCE } from '../licences/service.js';
 import { TENANCY_SOURCE } from '../tenancy/service.js';
 import { refreshVehicles } from '../vehicles/service.js';
 import { VISA_SOURCE } from '../visas/service.js';
-import { matchUserRange, type UserRange } from './user-ranges.js';
+import { createSingleUserRange, matchUserRange, type UserRange } from './user-ranges.js';
 
 const KEYS_PER_CALL = 100;
 const MAX_CONCURRENT_CALLS_PER_AGENCY = 4;
+const IDENTITY_SOURCES = [VISA_SOURCE, TENANCY_SOURCE, LICENCE_SOURCE];
 
 /** A failed batch is logged and keeps its stored records, so that it blocks no other batch. */
 async function refreshInBatches<Key>(
@@ -58,7 +59,7 @@ async function refreshVehicleRecords(dependencies: Dependencies, users: UserRang
   });
 }
 
-async function refreshSubjectRecords(dependencies: Dependencies, users: UserRange): Promise<void> {
+async function refreshSubjectRecords(dependencies: Dependencies, users: UserRange, source: IdentityRecordSource): Promise<void> {
   const verifiedUsers = await dependencies.database
     .selectFrom('users')
     .select('subjectId')
@@ -67,16 +68,22 @@ async function refreshSubjectRecords(dependencies: Dependencies, users: UserRang
     .$narrowType<{ subjectId: NotNull }>()
     .execute();
   const subjectIds = verifiedUsers.map(({ subjectId }) => subjectId);
-  for (const source of [VISA_SOURCE, TENANCY_SOURCE, LICENCE_SOURCE]) {
-    await refreshInBatches(dependencies, subjectIds, (batch) =>
-      catchUnavailable(refreshIdentityRecords(dependencies, source, batch)),
-    );
-  }
+  await refreshInBatches(dependencies, subjectIds, (batch) =>
+    catchUnavailable(refreshIdentityRecords(dependencies, source, batch)),
+  );
+}
+
+/** In parallel, so that slow agencies cannot add up to more than the app's timeout. */
+export async function refreshUserIdentityRecords(dependencies: Dependencies, userId: string): Promise<void> {
+  const users = createSingleUserRange(userId);
+  await Promise.all(IDENTITY_SOURCES.map((source) => refreshSubjectRecords(dependencies, users, source)));
 }
 
 /** Refreshes every agency record of `users` that has a deadline. An outage keeps the stored ones. */
 export async function refreshRecords(dependencies: Dependencies, users: UserRange): Promise<void> {
   await refreshAccountRecords(dependencies, users);
   await refreshVehicleRecords(dependencies, users);
-  await refreshSubjectRecords(dependencies, users);
+  for (const source of IDENTITY_SOURCES) {
+    await refreshSubjectRecords(dependencies, users, source);
+  }
 }

@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { getSession } from '../../plugins/authentication.js';
 import { CodeVerification } from '../auth/schemas.js';
 import { VERIFY_CODE_ERROR_CODES } from '../auth/verify-code.js';
+import { refreshUserIdentityRecords } from '../deadlines/refresh-records.js';
 import { getUser } from '../profile/repository.js';
 import { User } from '../profile/schemas.js';
 import { IdentityCodeRequest, IssuedIdentityCode } from './schemas.js';
@@ -53,6 +54,7 @@ const identityRoutes: FastifyPluginAsyncTypebox = async (app) => {
     async (request) => {
       const { userId } = getSession(request);
       await verifyIdentity(dependencies, userId, request.body);
+      await refreshUserIdentityRecords(dependencies, userId);
       return getUser(dependencies.database, userId);
     },
   );

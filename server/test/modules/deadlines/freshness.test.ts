@@ -9,6 +9,7 @@ import {
 import { findVehicle, getVehicleTable } from '../../../dev/simulator/transport/vehicles.js';
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
 import { iterateUnprocessedUsers } from '../../../src/modules/deadlines/user-ranges.js';
+import { IDENTITY_RECORD_TABLES } from '../../../src/modules/identity/identity-records.js';
 import { formatPlateKey } from '../../../src/modules/vehicles/plates.js';
 import { AGENCY_IDS } from '../../../src/schemas/agencies.js';
 import { DAY_MS, HOUR_MS } from '../../../src/utils/time.js';
@@ -16,7 +17,7 @@ import { createUserWithDeadline, listDeadlines, resetDailyJobs } from '../../sup
 import { runEventJob } from '../../support/gateway-events.js';
 import { signInVerified } from '../../support/identity.js';
 import { payBillElsewhere } from '../../support/payments.js';
-import { startTestServer } from '../../support/test-server.js';
+import { startTestServer, type TestUser } from '../../support/test-server.js';
 import { createUserWithVehicle } from '../../support/vehicles.js';
 
 const server = await startTestServer();
@@ -34,6 +35,11 @@ function runRefreshJobAfter(durationMs: number) {
   return server.app.jobs.runOnce('refresh-deadline-records');
 }
 
+async function listDeadlineTypes(user: TestUser) {
+  const { items } = (await user.get('/deadlines')).body;
+  return items.map((item) => item.deadlineType);
+}
+
 it('lists a fine as soon as its event arrives', async () => {
   const { user, vehicle } = await createUserWithVehicle(server);
   issueFine(simulator, vehicle, 30_000);
@@ -43,14 +49,30 @@ it('lists a fine as soon as its event arrives', async () => {
   expect(await listDeadlines(user, 'fine')).toHaveLength(1);
 });
 
+it('lists the deadlines of an ID as soon as it is verified', async () => {
+  const user = await signInVerified(server, TEST_LOGINS.national);
+
+  expect(await listDeadlineTypes(user)).toEqual(['licence', 'visa', 'tenancy']);
+});
+
+it("lists the other agencies' deadlines of an ID that is verified during an outage", async () => {
+  simulator.faults.set('economy', { mode: 'unavailable' });
+
+  const user = await signInVerified(server, TEST_LOGINS.national);
+
+  expect(await listDeadlineTypes(user)).toEqual(['visa', 'tenancy']);
+});
+
 describe('the daily refresh', () => {
-  it('finds the identity records that the user never opened', async () => {
+  it('finds the identity records that are not stored yet', async () => {
     const user = await signInVerified(server, TEST_LOGINS.national);
+    for (const table of IDENTITY_RECORD_TABLES) {
+      await database.deleteFrom(table).execute();
+    }
 
     await runRefreshJobAfter(DAY_MS);
 
-    const { items } = (await user.get('/deadlines')).body;
-    expect(items.map((item) => item.deadlineType)).toEqual(['licence', 'visa', 'tenancy']);
+    expect(await listDeadlineTypes(user)).toEqual(['licence', 'visa', 'tenancy']);
   });
 
   it('replaces a bill that was paid elsewhere with the next one', async () => {
