@@ -21,12 +21,27 @@ const scenes: Scene[] = [
       await page.getByRole('checkbox').last().click();
     },
   },
+  {
+    name: 'resident-offline',
+    route: '/',
+    user: RESIDENT,
+    interact: async ({ page, t }) => {
+      await page.getByText(t('home.payAll')).waitFor();
+      await disconnectNetwork(page);
+    },
+  },
+  { name: 'new-user', route: '/', user: (backend) => backend.signIn() },
   { name: 'guest-offline', route: '/', interact: ({ page }) => disconnectNetwork(page) },
   { name: 'category', route: '/categories/utilities' },
   {
     name: 'search',
     route: '/search',
     interact: ({ page, t }) => fillField(page, t('catalog.searchServices'), t('bills.title')),
+  },
+  {
+    name: 'search-no-results',
+    route: '/search',
+    interact: ({ page, t }) => fillField(page, t('catalog.searchServices'), 'zzzz'),
   },
   { name: 'emergency', route: '/emergency' },
   { name: 'prayer-times', route: '/prayer-times' },
