@@ -7,6 +7,13 @@ const MAX_RESULT_COUNT = 20;
 /** These occur in service names, and would outweigh the keywords of a longer query. */
 const STOP_WORDS = ['a', 'and', 'my', 'to', 'عن'];
 
+/** The article after "and", "by" or "for", and before the first typed letter of a word. */
+const REMAINING_ARTICLE_PATTERN = /^(وال|بال|لل)(?=..)|^ال(?=.$)/;
+
+function tokenizeServiceText(text: string): string[] {
+  return tokenizeSearchText(text).map((word) => word.replace(REMAINING_ARTICLE_PATTERN, ''));
+}
+
 function getMaxEditDistance(term: string): number {
   if (term.length < 4) {
     return 0;
@@ -18,16 +25,19 @@ const TOLERANT_SEARCH_OPTIONS: SearchOptions = {
   fuzzy: getMaxEditDistance,
   prefix: (term) => term.length >= 3,
   processTerm: (term) => (STOP_WORDS.includes(term) ? null : term),
-  // An exact keyword must outrank a similar word in a name, which counts three times.
-  weights: { fuzzy: 0.15, prefix: 0.375 },
 };
 
 /** Indexes names and keywords in both languages, and returns the search function. */
 export function createServiceSearch(services: Service[]): (query: string) => Service[] {
   const index = new MiniSearch({
     fields: ['name', 'keywords'],
-    tokenize: tokenizeSearchText,
-    searchOptions: { boost: { name: 3 }, prefix: true },
+    tokenize: tokenizeServiceText,
+    searchOptions: {
+      boost: { name: 3 },
+      prefix: true,
+      // An exact keyword must outrank a similar word in a name, which counts three times.
+      weights: { fuzzy: 0.15, prefix: 0.15 },
+    },
   });
   index.addAll(
     services.map(({ name, keywords }, serviceIndex) => ({

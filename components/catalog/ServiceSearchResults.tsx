@@ -10,6 +10,9 @@ import { createServiceSearch } from '@/utils/service-search';
 import { CategoryGrid } from './CategoryGrid';
 import { ServiceList } from './ServiceList';
 
+/** A shorter query without a match, such as the Arabic article, is incomplete rather than unknown. */
+const MIN_COMPLETE_QUERY_LENGTH = 3;
+
 export function ServiceSearchResults({ query }: { query: string }): ReactElement {
   const { t } = useLocale();
   const [searchServices] = useState(() => createServiceSearch(SERVICE_CATALOG));
@@ -18,16 +21,17 @@ export function ServiceSearchResults({ query }: { query: string }): ReactElement
   const recentServices = useVisibleServices(
     recentIds.flatMap((id) => SERVICE_CATALOG.filter((service) => service.id === id)),
   );
+  const isComplete = query.length >= MIN_COMPLETE_QUERY_LENGTH;
 
   if (matches.length > 0) {
     return <ServiceList services={matches} />;
   }
   return (
     <>
-      {query !== '' && (
+      {isComplete && (
         <Notice tone="neutral" icon="search-off" message={t('catalog.noResults', { query })} />
       )}
-      {query === '' && recentServices.length > 0 && (
+      {!isComplete && recentServices.length > 0 && (
         <>
           <SectionTitle title={t('catalog.recentlyUsed')} />
           <ServiceList services={recentServices} />

@@ -3,6 +3,10 @@ import { createServiceSearch } from '@/utils/service-search';
 
 const searchServices = createServiceSearch(SERVICE_CATALOG);
 
+function searchIds(query: string) {
+  return searchServices(query).map((service) => service.id);
+}
+
 it.each([
   ['dewa', 'electricity_water_bill'],
   ['pay my dewa bill', 'electricity_water_bill'],
@@ -45,4 +49,16 @@ it('ranks an exact keyword above a similar word in a name', () => {
 
 it.each(['', '%', '_', "'"])('finds nothing for %j', (query) => {
   expect(searchServices(query)).toEqual([]);
+});
+
+it('ranks an exact keyword above a longer word in a name', () => {
+  expect(searchIds('car')[0]).not.toBe('fare_card_topup');
+});
+
+it('finds a word that follows a conjunction and the article in a name', () => {
+  expect(searchIds('مياه')).toContain('electricity_water_bill');
+});
+
+it('finds services after the article and one typed letter', () => {
+  expect(searchIds('الص')).toContain('pharmacies');
 });
