@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { DaySelector } from '@/components/prayer-times/DaySelector';
 import { NextPrayerCard } from '@/components/prayer-times/NextPrayerCard';
 import { PrayerTimetable } from '@/components/prayer-times/PrayerTimetable';
 import { Button } from '@/components/ui/Button';
+import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { usePrayerDay } from '@/hooks/prayer-times/use-prayer-days';
@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/use-now';
 import { addDaysToDate } from '@/utils/city-date';
 
 export default function PrayerTimesScreen(): ReactElement {
-  const { t } = useLocale();
+  const { t, language, formatDate } = useLocale();
   const [dayOffset, setDayOffset] = useState(0);
   const date = addDaysToDate(useToday(), dayOffset);
   const dayQuery = usePrayerDay(date);
@@ -27,9 +27,11 @@ export default function PrayerTimesScreen(): ReactElement {
       }
     >
       <NextPrayerCard />
-      <DaySelector
-        date={date}
-        hijriDate={dayQuery.data?.hijriDate}
+      <PeriodStepper
+        title={formatDate(date, 'EEEE d MMMM')}
+        subtitle={dayQuery.data?.hijriDate[language]}
+        previousLabel={t('prayerTimes.previousDay')}
+        nextLabel={t('prayerTimes.nextDay')}
         onStep={(step) => setDayOffset(dayOffset + step)}
       />
       <QueryView query={dayQuery}>{(day) => <PrayerTimetable day={day} />}</QueryView>

@@ -63,23 +63,23 @@ export function TotalDue({ home }: { home: Schema<'Home'> | undefined }): ReactE
     );
   }
   return (
-      <View style={tw(ROW_CLASS_NAME, 'justify-between')}>
-        <View accessible style={tw('shrink')}>
-          <Typography variant="caption" color="textMuted">
-            {joinDetails(
-              t('home.totalDue'),
-              home.dueBillCount > 0 && t('home.billCount', { count: home.dueBillCount }),
-              home.dueFineCount > 0 && t('home.fineCount', { count: home.dueFineCount }),
-            )}
-          </Typography>
-          <Typography variant="amount">{formatAmount(home.totalDueFils)}</Typography>
-        </View>
-        <Button
-          label={t('home.payAll')}
-          onPress={payAllAction.start}
-          isPending={payAllAction.isPending}
-          isDisabled={payAllAction.isOffline}
-        />
+    <View style={tw(ROW_CLASS_NAME, 'justify-between')}>
+      <View accessible style={tw('shrink')}>
+        <Typography variant="caption" color="textMuted">
+          {joinDetails(
+            t('home.totalDue'),
+            home.dueBillCount > 0 && t('home.billCount', { count: home.dueBillCount }),
+            home.dueFineCount > 0 && t('home.fineCount', { count: home.dueFineCount }),
+          )}
+        </Typography>
+        <Typography variant="amount">{formatAmount(home.totalDueFils)}</Typography>
       </View>
+      <Button
+        label={t('home.payAll')}
+        onPress={payAllAction.start}
+        isPending={payAllAction.isPending}
+        isDisabled={payAllAction.isOffline}
+      />
+    </View>
   );
 }

@@ -6,13 +6,14 @@ import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
+import { OfflineNotice } from './OfflineNotice';
 
 /** Says why an action is disabled, why it failed, or that its agency is unavailable. */
 function ActionNotice({ action }: { action: Action }): ReactElement | null {
   const { t } = useLocale();
   const isServiceUnavailable = use(ServiceOutageContext);
   if (action.isOffline) {
-    return <Notice tone="warning" icon="wifi-off" message={t('states.offlineWrite')} />;
+    return <OfflineNotice />;
   }
   if (action.errorMessage) {
     return <Notice tone="danger" message={action.errorMessage} />;

@@ -5,7 +5,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { MAX_LOOKUP_NUMBER_LENGTH, type Lookup } from '@/hooks/use-lookup';
 import { getErrorCode } from '@/services/api-error';
 import { Button } from './Button';
-import { Notice } from './Notice';
+import { OfflineNotice } from './OfflineNotice';
 import { QueryView } from './QueryView';
 import { StateMessage } from './StateMessage';
 import { TextField } from './TextField';
@@ -67,7 +67,7 @@ export function LookupForm<Result extends object>({
         autoComplete="off"
         maxLength={MAX_LOOKUP_NUMBER_LENGTH}
       />
-      {!isOnline && <Notice tone="warning" icon="wifi-off" message={t('states.offlineWrite')} />}
+      {!isOnline && <OfflineNotice />}
       <Button
         variant={query?.data ? 'secondary' : 'primary'}
         icon="search"

@@ -2,7 +2,6 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocale } from '@/hooks/use-locale';
 import { useToday } from '@/hooks/use-now';
@@ -14,8 +13,8 @@ import {
   parseCalendarDate,
 } from '@/utils/city-date';
 import { Card } from './Card';
-import { IconButton } from './IconButton';
 import { MonthCalendarDay } from './MonthCalendarDay';
+import { PeriodStepper } from './PeriodStepper';
 import { Typography } from './Typography';
 
 const MONDAY_INDEX = 1;
@@ -57,12 +56,9 @@ export function MonthCalendar({
   onSelectDate,
   getMarkLabel,
 }: MonthCalendarProps): ReactElement {
-  const { tw } = useTheme();
   const { t, formatDate } = useLocale();
   const today = useToday();
   const firstDate = `${getMonthOfDate(selectedDate)}-01`;
-  const monthName = formatDate(firstDate, 'LLLL yyyy');
-  useAnnouncement(monthName);
 
   const markedDates: CalendarProps['markedDates'] = Object.fromEntries(
     listDates(firstDate, getDaysInMonth(parseCalendarDate(firstDate))).map((date) => [
@@ -82,21 +78,12 @@ export function MonthCalendar({
 
   return (
     <Card className="p-1">
-      <View style={tw('flex-row items-center')}>
-        <IconButton
-          icon="chevron-left"
-          label={t('dates.previousMonth')}
-          onPress={() => stepMonth(-1)}
-        />
-        <Typography variant="section" role="heading" className="flex-1 text-center">
-          {monthName}
-        </Typography>
-        <IconButton
-          icon="chevron-right"
-          label={t('dates.nextMonth')}
-          onPress={() => stepMonth(1)}
-        />
-      </View>
+      <PeriodStepper
+        title={formatDate(firstDate, 'LLLL yyyy')}
+        previousLabel={t('dates.previousMonth')}
+        nextLabel={t('dates.nextMonth')}
+        onStep={stepMonth}
+      />
       <Calendar
         // The library reads `current` only when it mounts.
         key={firstDate}

@@ -47,7 +47,9 @@ export function Screen({
         ) : (
           <View style={tw('flex-1 gap-3')}>{children}</View>
         )}
-        {footer ? <View style={[tw('gap-2 pt-3'), { paddingBottom: contentBottom }]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[tw('gap-2 pt-3'), { paddingBottom: contentBottom }]}>{footer}</View>
+        ) : null}
       </View>
     </KeyboardAvoidingArea>
   );

@@ -20,9 +20,7 @@ export function HourlyForecast({ forecast }: { forecast: Schema<'Forecast'> }): 
           icon={WEATHER_ICONS[condition]}
           title={joinDetails(formatTime(startsAt), t(`weather.conditions.${condition}`))}
           subtitle={t('weather.details', { humidityPercent, windSpeedKph })}
-          trailing={
-            <Typography variant="section">{formatDegrees(temperatureCelsius)}</Typography>
-          }
+          trailing={<Typography variant="section">{formatDegrees(temperatureCelsius)}</Typography>}
         />
       ))}
     </RowGroup>

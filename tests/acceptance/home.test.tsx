@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@/constants/time';
 import { createVehicleOwner } from '@/dev/backend/vehicles';
-import { backend, launchApp, restartApp, setPhoneTime, waitUntilCached, waitUntilFetched } from '../support/app';
+import {
+  backend,
+  launchApp,
+  restartApp,
+  setPhoneTime,
+  waitUntilCached,
+  waitUntilFetched,
+} from '../support/app';
 import { createUserWithBill, DUE_DATE, listPayments } from '../support/bills';
 import { hangRequest, interceptRequests, sentRequests } from '../support/network';
 import { fillCard, payByCard, pressButton, pressControl } from '../support/user-actions';

@@ -59,7 +59,11 @@ async function refreshVehicleRecords(dependencies: Dependencies, users: UserRang
   });
 }
 
-async function refreshSubjectRecords(dependencies: Dependencies, users: UserRange, source: IdentityRecordSource): Promise<void> {
+async function refreshSubjectRecords(
+  dependencies: Dependencies,
+  users: UserRange,
+  source: IdentityRecordSource,
+): Promise<void> {
   const verifiedUsers = await dependencies.database
     .selectFrom('users')
     .select('subjectId')
@@ -74,9 +78,14 @@ async function refreshSubjectRecords(dependencies: Dependencies, users: UserRang
 }
 
 /** In parallel, so that slow agencies cannot add up to more than the app's timeout. */
-export async function refreshUserIdentityRecords(dependencies: Dependencies, userId: string): Promise<void> {
+export async function refreshUserIdentityRecords(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<void> {
   const users = createSingleUserRange(userId);
-  await Promise.all(IDENTITY_SOURCES.map((source) => refreshSubjectRecords(dependencies, users, source)));
+  await Promise.all(
+    IDENTITY_SOURCES.map((source) => refreshSubjectRecords(dependencies, users, source)),
+  );
 }
 
 /** Refreshes every agency record of `users` that has a deadline. An outage keeps the stored ones. */

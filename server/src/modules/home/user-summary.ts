@@ -6,7 +6,10 @@ import { getUser } from '../profile/repository.js';
 import { HOME_DEADLINE_COUNT, type Home } from './schemas.js';
 
 type RecordCounts = Pick<Home, 'linkedAccountCount' | 'unreadCount'>;
-type UserSummary = Omit<Home, 'prayerDays' | 'weather' | 'unavailableAgencies' | 'minimumAppVersion'>;
+type UserSummary = Omit<
+  Home,
+  'prayerDays' | 'weather' | 'unavailableAgencies' | 'minimumAppVersion'
+>;
 
 export const GUEST_SUMMARY: UserSummary = {
   user: null,
