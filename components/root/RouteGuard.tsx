@@ -24,10 +24,15 @@ function RouteGuard({ route, children }: RouteGuardProps): ReactElement {
   if (access !== 'public' && !isSignedIn) {
     return <SignInFlow />;
   }
+  const nationalService = services.find((service) => service.access === 'national');
   const isUnavailable = unavailableCount > 0 && unavailableCount === services.length;
   return (
     <ServiceOutageContext value={isUnavailable}>
-      {access === 'national' ? <NationalGuard>{children}</NationalGuard> : children}
+      {nationalService ? (
+        <NationalGuard service={nationalService}>{children}</NationalGuard>
+      ) : (
+        children
+      )}
     </ServiceOutageContext>
   );
 }

@@ -31,7 +31,6 @@ export function TrackedApplications({
         {applications.map(({ number }) => (
           <ListRow
             key={number}
-            icon="history"
             title={isolateLeftToRight(number)}
             onPress={() => onSelect(number)}
           />

@@ -42,17 +42,26 @@ it("returns to the calling screen, which then lists the user's records", async (
   expect(await screen.findByText('Lantern Bookshop')).toBeVisible();
 });
 
-it.each(['/categories/housing', '/loan-calculator'])(
-  'gives a national the loan calculator after verifying from %s',
-  async (route) => {
-    const person = await backend.callSimulator('POST', '/control/people', { isNational: true });
+describe('a national who verifies', () => {
+  async function verifyAsNational(route: string) {
     await launchApp({ route, user: await backend.signIn() });
+    await verifyOnScreen(
+      await backend.callSimulator('POST', '/control/people', { isNational: true }),
+    );
+  }
 
-    await verifyOnScreen(person);
+  it('finds the loan calculator in Housing', async () => {
+    await verifyAsNational('/categories/housing');
 
     expect(await screen.findByText('Housing loan calculator')).toBeVisible();
-  },
-);
+  });
+
+  it('gets the loan calculator that a link opened', async () => {
+    await verifyAsNational('/loan-calculator');
+
+    expect(await screen.findByLabelText('Loan amount')).toBeVisible();
+  });
+});
 
 it('keeps an unknown ID in its field, above the reason', async () => {
   await launchApp({ route: '/tenancy', user: await backend.signIn() });

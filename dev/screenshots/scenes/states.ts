@@ -3,9 +3,9 @@ import type { Service } from '@/constants/services/service';
 import { BUSINESS_OWNER, disconnectNetwork, NATIONAL, RESIDENT, type Scene } from '../scene';
 import { PREVIEW_API_URL } from '../scene-page';
 
-/** GET /me keeps working, because the route guard reads it before the screen opens. */
+/** GET /home keeps working, because the guards read the user from it before the screen opens. */
 function isScreenRequest({ href }: URL): boolean {
-  return href.startsWith(PREVIEW_API_URL) && href !== `${PREVIEW_API_URL}/me`;
+  return href.startsWith(PREVIEW_API_URL) && href !== `${PREVIEW_API_URL}/home`;
 }
 
 function getTestLogin({ access, category }: Service): string {
