@@ -13,7 +13,7 @@ export const submissions: ArabicDictionary<typeof english> = {
   discardTitle: 'حذف هذه المسودة؟',
   discardMessage: 'سيُحذف من ليوان ما كتبته وأي صورة أرفقتها.',
   confirmDiscard: 'حذف المسودة',
-  sent: 'تم الإرسال بالرقم {{number, ltr}}',
+  sent: 'أُرسل برقم {{number, ltr}}',
   sentOn: 'تاريخ الإرسال',
   updatedOn: 'آخر تحديث',
   content: 'ما أرسلته',

@@ -10,7 +10,7 @@ export const submissions = {
   discardTitle: 'Discard this draft?',
   discardMessage: 'What you wrote and any attached photo will be removed from Liwan.',
   confirmDiscard: 'Discard draft',
-  sent: 'Sent. Your number is {{number, ltr}}',
+  sent: 'Sent as {{number, ltr}}',
   sentOn: 'Sent on',
   updatedOn: 'Last updated',
   content: 'What you sent',
