@@ -1,7 +1,7 @@
+import { matchesSearchQuery } from '../../../src/input/search-text.js';
 import { normalizeCode } from '../../../src/input/identifiers.js';
 import { searchTradeActivities } from '../../../src/modules/trade-activities/gateway.js';
 import type { SimulatorRoutes } from '../start-simulator.js';
-import { matchesSearchQuery } from '../text-search.js';
 import { TRADE_ACTIVITIES } from './activity-fixtures.js';
 
 const activityRoutes: SimulatorRoutes = async (_server, { simulator }) => {

@@ -1,6 +1,6 @@
+import { matchesSearchQuery } from '../../../src/input/search-text.js';
 import { findBuilding, searchAddresses } from '../../../src/modules/addresses/gateway.js';
 import type { SimulatorRoutes } from '../start-simulator.js';
-import { matchesSearchQuery } from '../text-search.js';
 import { ADDRESSES } from './address-fixtures.js';
 
 const MAX_RESULT_COUNT = 20;

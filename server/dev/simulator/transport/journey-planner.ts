@@ -1,7 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Journey, JourneyPlan } from '../../../src/modules/journeys/schemas.js';
 import type { Coordinates } from '../../../src/schemas/coordinates.js';
-import { sortByDistance } from '../../../src/utils/distance.js';
 import { getMetroFareFils, getTaxiFareFils } from './journey-fares.js';
 import {
   createSegment,
@@ -11,8 +10,7 @@ import {
   type Segment,
 } from './journey-segments.js';
 import { findNextOpening } from './metro-hours.js';
-import { STATIONS, type Station } from './metro-network.js';
-import { findFastestRides } from './metro-paths.js';
+import { findFastestRides, findNearestStation } from './metro-paths.js';
 
 const MAX_WALK_METERS = 2000;
 
@@ -45,8 +43,8 @@ function planMetroJourney(
   destination: Coordinates,
   departsAt: Date,
 ): Journey | null {
-  const firstStation = sortByDistance(STATIONS, origin)[0] as Station;
-  const lastStation = sortByDistance(STATIONS, destination)[0] as Station;
+  const firstStation = findNearestStation(origin);
+  const lastStation = findNearestStation(destination);
   const accessMeters = getStreetDistanceMeters(origin, firstStation);
   const egressMeters = getStreetDistanceMeters(lastStation, destination);
   const directMeters = getStreetDistanceMeters(origin, destination);

@@ -1,6 +1,13 @@
+import type { Coordinates } from '../../../src/schemas/coordinates.js';
 import { getDistanceMeters } from '../../../src/utils/distance.js';
 import { createSegment, getTotalMinutes, type Segment } from './journey-segments.js';
-import { INTERCHANGES, METRO_ROUTES, type Station } from './metro-network.js';
+import { INTERCHANGES, METRO_ROUTES, STATIONS, type Station } from './metro-network.js';
+
+export function findNearestStation(point: Coordinates): Station {
+  return STATIONS.reduce((nearest, station) =>
+    getDistanceMeters(point, station) < getDistanceMeters(point, nearest) ? station : nearest,
+  );
+}
 
 function findDirectRide(from: Station, to: Station): Segment | null {
   const route = METRO_ROUTES.find(

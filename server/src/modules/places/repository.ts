@@ -1,9 +1,8 @@
 import { hash } from 'node:crypto';
+import { insertRows } from '../../database/batches.js';
 import type { Database } from '../../database/database.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Place, PlaceType } from './schemas.js';
-
-const INSERT_BATCH_SIZE = 500;
 
 /** The checksum changes whenever the stored places of `type` do. */
 export async function findListChecksum(
@@ -33,7 +32,7 @@ export async function listPlaces(database: Database, type: PlaceType): Promise<P
   }));
 }
 
-/** Replaces the stored places of `type` atomically. Of two places with one id, the first is kept. */
+/** Replaces the stored places of `type` atomically. Of two places with one id, the last is kept. */
 export async function replacePlaces(
   database: Database,
   type: PlaceType,
@@ -43,7 +42,8 @@ export async function replacePlaces(
   if (listChecksum === (await findListChecksum(database, type))) {
     return;
   }
-  const rows = places.map(({ name, area, ...columns }) => ({
+  const placesById = new Map(places.map((place) => [place.id, place]));
+  const rows = [...placesById.values()].map(({ name, area, ...columns }) => ({
     nameAr: name.ar,
     nameEn: name.en,
     areaAr: area.ar,
@@ -54,9 +54,6 @@ export async function replacePlaces(
   }));
   await runTransaction(database, async (transaction) => {
     await transaction.deleteFrom('places').where('type', '=', type).execute();
-    for (let startIndex = 0; startIndex < rows.length; startIndex += INSERT_BATCH_SIZE) {
-      const batch = rows.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
-      await transaction.insertInto('places').ignore().values(batch).execute();
-    }
+    await insertRows(transaction, 'places', rows);
   });
 }

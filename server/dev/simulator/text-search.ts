@@ -1,1 +1,0 @@
-export { matchesSearchQuery } from '../../src/input/search-text.js';
