@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { RowList } from '@/components/ui/RowList';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDayTitle } from '@/hooks/use-day-title';
@@ -21,11 +20,6 @@ export function FlightList({ flights, onRefresh }: FlightListProps): ReactElemen
   const sheet = useSheetItem<string>();
   const selectedFlight = flights.find((flight) => getFlightKey(flight) === sheet.item);
 
-  function openFlight(flight: Flight): void {
-    Keyboard.dismiss();
-    sheet.open(getFlightKey(flight));
-  }
-
   return (
     <>
       <RowList
@@ -35,7 +29,9 @@ export function FlightList({ flights, onRefresh }: FlightListProps): ReactElemen
         getSectionTitle={({ followed, scheduled }) =>
           followed ? t('flights.following') : getDayTitle(scheduled)
         }
-        renderRow={(flight) => <FlightRow flight={flight} onPress={() => openFlight(flight)} />}
+        renderRow={(flight) => (
+          <FlightRow flight={flight} onPress={() => sheet.open(getFlightKey(flight))} />
+        )}
       />
       {selectedFlight && (
         <Sheet

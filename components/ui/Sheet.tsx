@@ -44,6 +44,8 @@ export function Sheet({
 
   useEffect(() => {
     if (isVisible) {
+      // A keyboard that the screen's own field opened would cover the sheet.
+      Keyboard.dismiss();
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
       Keyboard.dismiss();
