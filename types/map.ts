@@ -10,6 +10,7 @@ export interface MapPin extends Coordinates {
   label: string;
   icon: IconName;
   isSelected?: boolean;
+  onPress?: () => void;
 }
 
 export interface MapRegion {
@@ -23,6 +24,5 @@ export interface MapProps {
   region: MapRegion;
   pins: MapPin[];
   userPosition?: Coordinates | null;
-  onPinPress?: (pinId: string) => void;
   onMapPress?: (coordinates: Coordinates) => void;
 }

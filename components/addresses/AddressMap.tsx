@@ -9,19 +9,13 @@ export function AddressMap({ addresses, onSelect }: AddressListProps): ReactElem
   return (
     <MapCard
       region={createMapRegion(addresses)}
-      pins={addresses.map(({ buildingCode, name, lat, lng }) => ({
-        id: buildingCode,
-        label: name[language],
+      pins={addresses.map((address) => ({
+        ...address,
+        id: address.buildingCode,
+        label: address.name[language],
         icon: 'apartment',
-        lat,
-        lng,
+        onPress: () => onSelect(address),
       }))}
-      onPinPress={(pinId) => {
-        const address = addresses.find(({ buildingCode }) => buildingCode === pinId);
-        if (address) {
-          onSelect(address);
-        }
-      }}
     />
   );
 }

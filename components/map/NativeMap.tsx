@@ -27,13 +27,7 @@ function createMapStyle(colors: Palette): MapStyleElement[] {
   ];
 }
 
-export function NativeMap({
-  region,
-  pins,
-  userPosition,
-  onPinPress,
-  onMapPress,
-}: MapProps): ReactElement {
+export function NativeMap({ region, pins, userPosition, onMapPress }: MapProps): ReactElement {
   const { scheme, colors } = useTheme();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -73,7 +67,7 @@ export function NativeMap({
     >
       <Fragment key={markersKey}>
         {pins.map((pin) => (
-          <NativeMarker key={pin.id} pin={pin} onPress={() => onPinPress?.(pin.id)} />
+          <NativeMarker key={pin.id} pin={pin} />
         ))}
       </Fragment>
     </MapView>

@@ -11,7 +11,7 @@ import { PIN_SIZE, PinMarker } from './PinMarker';
 const MARKER_SIZE = Platform.OS === 'android' ? 100 / PixelRatio.get() : PIN_SIZE;
 
 /** Draws `pin` once. To change its look, mount it again. */
-export function NativeMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): ReactElement {
+export function NativeMarker({ pin }: { pin: MapPin }): ReactElement {
   const { tw } = useTheme();
   // While it tracks view changes, a marker redraws its bitmap continuously.
   const [tracksViewChanges, setTracksViewChanges] = useState(true);
@@ -28,7 +28,7 @@ export function NativeMarker({ pin, onPress }: { pin: MapPin; onPress: () => voi
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={tracksViewChanges}
       stopPropagation
-      onPress={() => onPress()}
+      onPress={() => pin.onPress?.()}
     >
       <View
         collapsable={false}

@@ -25,25 +25,16 @@ export function PlaceMap({
     (place, index) => index < MAX_PIN_COUNT || place.id === selectedPlace?.id,
   );
 
-  function selectPin(pinId: string): void {
-    const place = places.find(({ id }) => id === pinId);
-    if (place) {
-      onSelect(place);
-    }
-  }
-
   return (
     <MapCard
       region={createFinderRegion(selectedPlace ? [selectedPlace] : pinnedPlaces, position)}
       userPosition={position}
-      onPinPress={selectPin}
-      pins={pinnedPlaces.map(({ id, type, name, lat, lng }) => ({
-        id,
-        lat,
-        lng,
-        label: name[language],
-        icon: PLACE_TYPE_ICONS[type],
-        isSelected: id === selectedPlace?.id,
+      pins={pinnedPlaces.map((place) => ({
+        ...place,
+        label: place.name[language],
+        icon: PLACE_TYPE_ICONS[place.type],
+        isSelected: place.id === selectedPlace?.id,
+        onPress: () => onSelect(place),
       }))}
     />
   );

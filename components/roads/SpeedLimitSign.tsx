@@ -36,7 +36,7 @@ export function SpeedLimitSign({ speedLimitKph, diameter }: SpeedLimitSignProps)
         allowFontScaling={false}
         style={{
           color: SIGN_COLORS.digits,
-          fontSize: diameter * 0.36,
+          fontSize: diameter * 0.33,
           lineHeight: diameter * 0.54,
         }}
       >

@@ -12,7 +12,6 @@ export function BrowserMap({
   region: { center, latSpan, lngSpan },
   pins,
   userPosition,
-  onPinPress,
   onMapPress,
 }: MapProps): ReactElement {
   const { tw, colors } = useTheme();
@@ -58,7 +57,7 @@ export function BrowserMap({
           role="button"
           aria-label={pin.label}
           style={getMarkerStyle(pin)}
-          onPress={() => onPinPress?.(pin.id)}
+          onPress={() => pin.onPress?.()}
         >
           <PinMarker pin={pin} />
         </Pressable>

@@ -25,6 +25,15 @@ it('shows the limit of a searched street when location is denied', async () => {
   );
 });
 
+it('shows the accident whose pin was pressed', async () => {
+  await launchApp({ route: '/accidents' });
+
+  await pressButton('Airport Road');
+
+  expect(await screen.findByRole('heading', { name: 'Accident' })).toBeVisible();
+  expect(screen.getByText(/on the hard shoulder/)).toBeVisible();
+});
+
 it('alerts a subscribed guest to a new accident, and opens the list from the alert', async () => {
   await launchApp({ route: '/settings/notifications' });
   await pressControl('switch', 'Alert me to new accidents');

@@ -13,6 +13,7 @@ export const roads: ArabicDictionary<typeof english> = {
   noStreetNearby: 'لا يتوفر حد السرعة لموقعك. ابحث عن الشارع باسمه.',
   noStreetsTitle: 'لم نجد شوارع مطابقة',
   noStreetsMessage: 'تحقق من الإملاء، أو ابحث باسم المنطقة.',
+  accident: 'حادث مروري',
   accidents: 'تنبيهات الحوادث',
   subscribe: 'نبّهني إلى الحوادث الجديدة',
   subscribeHint: 'عند إعلان الشرطة عنها',

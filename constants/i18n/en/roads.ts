@@ -10,6 +10,7 @@ export const roads = {
   noStreetNearby: 'We have no speed limit for where you are. Search for a street instead.',
   noStreetsTitle: 'No streets found',
   noStreetsMessage: 'Check the spelling, or search by area.',
+  accident: 'Accident',
   accidents: 'Accident alerts',
   subscribe: 'Alert me to new accidents',
   subscribeHint: 'As the police report them',

@@ -1,4 +1,4 @@
-import type { Scene } from '../scene';
+import { pressButton, type Scene } from '../scene';
 
 const scenes: Scene[] = [
   {
@@ -11,6 +11,11 @@ const scenes: Scene[] = [
     },
   },
   { name: 'accidents', route: '/accidents' },
+  {
+    name: 'accident-details',
+    route: '/accidents',
+    interact: ({ page }) => pressButton(page, /Sheikh Zayed Road|شارع الشيخ زايد/),
+  },
 ];
 
 export default scenes;
