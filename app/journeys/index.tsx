@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { MINUTE_MS } from '@/constants/time';
 import { useJourneyEndpoints } from '@/hooks/journeys/use-journey-endpoints';
+import { useRefreshJourneyPlan } from '@/hooks/journeys/use-journey-plan';
 import { useCurrentPosition } from '@/hooks/location/use-current-position';
 import { useLocale } from '@/hooks/use-locale';
 import { useNowMs } from '@/hooks/use-now';
@@ -18,6 +19,7 @@ export default function JourneysScreen(): ReactElement {
   const { t } = useLocale();
   const location = useCurrentPosition();
   const { from, to, usesCurrentLocation } = useJourneyEndpoints(location.position);
+  const refreshPlan = useRefreshJourneyPlan();
   const slots = listDepartureSlots(useNowMs(MINUTE_MS));
   const [chosenSlot, setChosenSlot] = useState<string>();
   // Once the chosen time has passed, the journey leaves now.
@@ -31,7 +33,7 @@ export default function JourneysScreen(): ReactElement {
     />
   );
   return (
-    <Screen title={t('journeys.title')} headerTrailing={metroMapLink}>
+    <Screen title={t('journeys.title')} headerTrailing={metroMapLink} onRefresh={refreshPlan}>
       <EndpointsCard />
       {usesCurrentLocation && (
         <LocationNotice location={location} explanation={t('journeys.locationExplanation')} />

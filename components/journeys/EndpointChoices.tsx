@@ -30,9 +30,11 @@ export function EndpointChoices({ searchText, onSelect }: EndpointChoicesProps):
   const locations = (locationsQuery.data?.items ?? []).filter(({ name }) =>
     matchesName(name, searchText),
   );
+  const hasLocationList = locationsQuery.data !== undefined;
   const hasAddresses = Boolean(addressQuery.data?.items.length);
   // An empty or failed address search is reported only when nothing else matches.
-  const showsAddressSearch = searchText !== '' && (hasAddresses || locations.length === 0);
+  const hasNoLocationMatch = hasLocationList && locations.length === 0;
+  const showsAddressSearch = searchText !== '' && (hasAddresses || hasNoLocationMatch);
 
   const header = (
     <>
@@ -63,7 +65,7 @@ export function EndpointChoices({ searchText, onSelect }: EndpointChoicesProps):
   return (
     <RowList
       items={locations}
-      header={searchText === '' ? header : null}
+      header={searchText === '' || !hasLocationList ? header : null}
       footer={showsAddressSearch ? addressResults : null}
       getKey={(location) => location.id}
       getSectionTitle={(location) => t(`journeys.kinds.${location.kind}`)}

@@ -35,6 +35,8 @@ export function PlaceFinder({ type, initialOpen24h = false }: PlaceFinderProps):
   const filter = { type, open24h: hasOpen24hFilter && open24h, area: hasAreaSearch ? area : '' };
   const placesQuery = usePlaces(filter, location);
   const places = placesQuery.data?.items ?? [];
+  // An empty map under the search field would push the list's message off the screen.
+  const hasMap = !hasAreaSearch || places.length > 0;
 
   function refreshPlaces(): Promise<unknown> {
     if (position) {
@@ -56,14 +58,16 @@ export function PlaceFinder({ type, initialOpen24h = false }: PlaceFinderProps):
       {hasAreaSearch && (
         <SearchField label={t('places.searchByArea')} value={areaText} onChangeText={setAreaText} />
       )}
-      <PlaceMap
-        places={places}
-        position={position}
-        selectedPlace={sheet.isOpen ? sheet.item : null}
-        onSelect={sheet.open}
-      />
+      {hasMap && (
+        <PlaceMap
+          places={places}
+          position={position}
+          selectedPlace={sheet.isOpen ? sheet.item : null}
+          onSelect={sheet.open}
+        />
+      )}
       <PlaceListTitle
-        title={hasAreaSearch ? t('places.sortedByName') : t('places.nearestFirst')}
+        title={position ? t('places.nearestFirst') : t('places.sortedByName')}
         open24hToggle={hasOpen24hFilter ? { isOn: open24h, onChange: setOpen24h } : undefined}
       />
       <QueryView query={placesQuery} emptyState={emptyState}>

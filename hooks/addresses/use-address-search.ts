@@ -1,22 +1,16 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDependencies } from '@/context/dependencies';
-import { TRANSIENT_QUERY } from '@/services/query-client';
 import type { Schema } from '@/types/api';
-import { useDebouncedValue } from '../use-debounced-value';
+import { usePublicSearch } from '../use-public-search';
 
 /** Searches by building code or text as the user types. It has no data while `text` is blank. */
 export function useAddressSearch(
   text: string,
 ): UseQueryResult<{ items: Schema<'Address'>[] }, unknown> {
   const { api } = useDependencies();
-  const query = useDebouncedValue(text.trim());
-  const enabled = query !== '';
-  return useQuery(
-    api.queryOptions(
-      'get',
-      '/addresses',
-      { params: { query: { query } } },
-      { ...TRANSIENT_QUERY, enabled, placeholderData: enabled ? keepPreviousData : undefined },
-    ),
-  );
+  const { query, options } = usePublicSearch(text);
+  return useQuery({
+    ...api.queryOptions('get', '/addresses', { params: { query: { query } } }),
+    ...(query === '' ? { enabled: false } : options),
+  });
 }

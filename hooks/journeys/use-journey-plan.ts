@@ -20,3 +20,8 @@ export function useJourneyPlan({
   const query = { fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng, departsAt };
   return useQuery(api.queryOptions('get', '/journeys', { params: { query } }, TRANSIENT_QUERY));
 }
+
+export function useRefreshJourneyPlan(): () => Promise<void> {
+  const { queryClient } = useDependencies();
+  return () => queryClient.invalidateQueries({ queryKey: ['get', '/journeys'] });
+}

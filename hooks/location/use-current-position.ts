@@ -37,11 +37,14 @@ export function useCurrentPosition(): CurrentPosition {
   });
 
   function getStatus(): LocationStatus {
-    if (permissionQuery.isPending || (isGranted && positionQuery.isPending)) {
+    if (permissionQuery.isPending) {
       return 'locating';
     }
+    if (isGranted && positionQuery.isSuccess) {
+      return 'available';
+    }
     if (isGranted) {
-      return positionQuery.isSuccess ? 'available' : 'unavailable';
+      return positionQuery.isError && !positionQuery.isFetching ? 'unavailable' : 'locating';
     }
     const hasAnswered = permissionRequest.isSuccess || permissionRequest.isError;
     return permissionQuery.data?.canAskAgain && !hasAnswered ? 'undetermined' : 'denied';

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { LOCALES } from '@/services/locale';
 import { addDaysToDate, getCityDate } from '@/utils/city-date';
-import { launchApp } from '../support/app';
-import { setOnline } from '../support/network';
+import { launchApp, readDeviceStorage, waitUntilCached } from '../support/app';
+import { mockLocation } from '../support/native-mocks/location';
+import { failRequest, interceptRequests, setOnline } from '../support/network';
 import { fillField, pressButton, pressControl, selectOption } from '../support/user-actions';
 
 async function chooseEndpoint(label: 'From' | 'To', searchText: string, name = searchText) {
@@ -52,6 +54,31 @@ describe('journey planner', () => {
     await chooseEndpoint('To', '45012 92877', 'Al Raihan Tower');
 
     expect(await screen.findByText('Walk to your destination')).toBeVisible();
+  });
+
+  it("stores no coordinate of the user's position", async () => {
+    mockLocation.position = { lat: 25.197213, lng: 55.274437 };
+    await planJourneyToGoldSouq('10:00 AM');
+    await screen.findByText('Red Line to Union station');
+
+    // A later cache write holds every query that is stored.
+    act(() => router.navigate('/speed-limits'));
+    await screen.findByText(/Always follow the signs/);
+    act(() => router.navigate('/accidents'));
+    await waitUntilCached('/accidents');
+
+    expect(await readDeviceStorage()).not.toContain(String(mockLocation.position.lat));
+  });
+
+  it('offers Retry for a search while the stations have failed to load', async () => {
+    interceptRequests((request, sendRequest) =>
+      request.url.endsWith('/journeys/locations') ? failRequest() : sendRequest(),
+    );
+    await launchApp({ route: '/journeys/destination' });
+
+    await fillField('Station, area or address', 'Union');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
   });
 
   it('says that the start and the destination are the same', async () => {
@@ -115,6 +142,16 @@ describe('address lookup', () => {
     await pressButton('Copy Building code');
 
     expect(setStringAsync).toHaveBeenCalledWith('39430 94026');
+  });
+
+  it('does not show the previous building for a code that is typed offline', async () => {
+    await searchAddress('39430 94026');
+    await screen.findByRole('button', { name: 'Route' });
+
+    setOnline(false);
+    await fillField('Building code, name or area', '45012 92877');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Route' })).toBeNull());
   });
 
   it('says that a code is unknown', async () => {

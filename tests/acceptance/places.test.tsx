@@ -1,6 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
-import { AppState, Linking } from 'react-native';
+import { AppState, Keyboard, Linking } from 'react-native';
 import { backend, launchApp, readDeviceStorage, restartApp } from '../support/app';
 import { mockLocation } from '../support/native-mocks/location';
 import { setOnline } from '../support/network';
@@ -9,7 +9,7 @@ import { fillField, pressButton, pressControl } from '../support/user-actions';
 const ROUTE_BUTTON = { name: /^Route to / };
 
 async function fetchPlaces(query: string) {
-  return (await (await fetch(`${backend.apiUrl}/places?${query}`)).json()).items;
+  return (await backend.callApi(null, 'GET', `/places?${query}`)).items;
 }
 
 function listRowNames() {
@@ -98,6 +98,18 @@ it("opens driving directions to the nearest place in the phone's map app", async
   );
 });
 
+it('dismisses the keyboard of the area search when a place opens', async () => {
+  mockLocation.permission = 'denied';
+  await launchApp({ route: '/places/police_station' });
+  const [station] = await fetchPlaces('type=police_station');
+  await fillField('Search by area', station.area.en);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await userEvent.press(await screen.findByLabelText(station.name.en));
+
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
+});
+
 it('calls the place whose pin was pressed', async () => {
   const [station] = await fetchPlaces('type=police_station');
   await launchApp({ route: '/places/police_station' });
@@ -119,6 +131,16 @@ it('shows the last results after an offline restart, sorted from the new positio
 
   await waitForRows(stations);
   expect(screen.getByText(/You're offline. Last updated/)).toBeVisible();
+});
+
+it('stores the results in an order that does not depend on the position', async () => {
+  const stationIds = (await fetchPlaces('type=police_station')).map((station) => station.id);
+
+  await launchApp({ route: '/places/police_station' });
+
+  await waitFor(async () =>
+    expect((await readDeviceStorage()).match(/police_station-[\w-]+/g)).toEqual(stationIds.sort()),
+  );
 });
 
 it('stores only the latest results of a list', async () => {

@@ -18,6 +18,14 @@ const scenes: Scene[] = [
     },
   },
   {
+    name: 'no-match',
+    route: '/nearby',
+    interact: async ({ page, t }) => {
+      await fillField(page, t('places.searchByArea'), 'Muscat');
+      await page.getByText(t('places.emptyTitle')).waitFor();
+    },
+  },
+  {
     name: 'details',
     route: '/places/pharmacy?open24h=true',
     interact: async (context) => {
