@@ -7,10 +7,16 @@ import type { DevStack } from './stack.js';
 const SERVER_DIRECTORY = join(import.meta.dirname, '..');
 const LISTENING_PATTERN = /"Server listening at (http:[^"]+)"/;
 
+/** The compiled server, with the settings that docs/deployment.md gives. */
+export const PRODUCTION_BUILD = {
+  nodeArguments: ['--heap-growing-percent=30', 'dist/server.js'],
+  variables: { MALLOC_MMAP_THRESHOLD_: '131072', MAX_EVENT_LOOP_DELAY_MS: '1000' },
+};
+
 export interface ApiProcessOptions {
   /** LOG_LEVEL must stay info or debug, because the process's address is read from its log. */
   variables?: Record<string, string>;
-  /** Pass ['dist/server.js'] to run the production build instead of the source. */
+  /** The default runs the source. */
   nodeArguments?: string[];
   onLogLine?: (line: string) => void;
 }

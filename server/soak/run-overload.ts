@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import sharp from 'sharp';
 import { Pool, type Dispatcher } from 'undici';
-import { startApiProcess } from '../dev/api-process.js';
+import { PRODUCTION_BUILD, startApiProcess } from '../dev/api-process.js';
 import { createTemporaryStack, type DevStack } from '../dev/stack.js';
 import { SECOND_MS } from '../src/utils/time.js';
 import { createUserToken } from './soak-user.js';
@@ -11,10 +11,6 @@ const DURATION_MS = 8 * SECOND_MS;
 const USER_COUNT = 30;
 const MEMORY_BUDGET_MB = 250;
 const EXPECTED_OUTCOMES = ['200', '201', '503 with Retry-After'];
-
-/** The settings that docs/deployment.md gives for production. */
-const NODE_FLAGS = ['--heap-growing-percent=30'];
-const VARIABLES = { MALLOC_MMAP_THRESHOLD_: '131072', MAX_EVENT_LOOP_DELAY_MS: '1000' };
 
 const PRINT_PEAK_MEMORY =
   'data:text/javascript,process.on("exit", () => console.log("maxRSS", process.resourceUsage().maxRSS))';
@@ -62,8 +58,8 @@ async function sendLoad(
 async function measureLoad(stack: DevStack, tokens: string[], load: Load): Promise<boolean> {
   let peakMemoryMb = NaN;
   const api = await startApiProcess(stack, {
-    nodeArguments: [...NODE_FLAGS, '--import', PRINT_PEAK_MEMORY, 'dist/server.js'],
-    variables: VARIABLES,
+    nodeArguments: ['--import', PRINT_PEAK_MEMORY, ...PRODUCTION_BUILD.nodeArguments],
+    variables: PRODUCTION_BUILD.variables,
     onLogLine(line) {
       if (line.startsWith('maxRSS ')) {
         peakMemoryMb = Math.round(Number(line.split(' ')[1]) / 1024);
