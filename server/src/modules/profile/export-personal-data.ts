@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import type { Database } from '../../database/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { listUserBills } from '../bills/repository.js';
@@ -27,49 +28,50 @@ const USER_TABLES = [
 /** Credentials and hashes, which must not travel in a file that the user shares. */
 const SECRET_COLUMN_PATTERN = /^token$|Hash$/;
 
+/** An export leaves most of the connection pool to other requests. */
+const MAX_CONCURRENT_QUERIES = 4;
+
+interface RowQuery {
+  execute(): Promise<object[]>;
+}
+
 function omitSecretColumns(row: object): object {
   return Object.fromEntries(
     Object.entries(row).filter(([column]) => !SECRET_COLUMN_PATTERN.test(column)),
   );
 }
 
-/** Reads one table at a time, so that an export occupies one pooled connection. */
-async function listPersonalRows(
-  database: Database,
-  userId: string,
-): Promise<DataExport['records']> {
+function createQueryByTable(database: Database, userId: string): Record<string, RowQuery> {
   const children = database.selectFrom('children').where('userId', '=', userId);
   const payments = database.selectFrom('payments').where('userId', '=', userId);
   const pushTokens = database.selectFrom('pushTokens').where('userId', '=', userId);
   const vehicles = database.selectFrom('vehicles').where('userId', '=', userId);
 
-  const rowsByTable: DataExport['records'] = {
-    users: await database.selectFrom('users').selectAll().where('id', '=', userId).execute(),
-    bills: await listUserBills(database, userId),
-    doses: await children.innerJoin('doses', 'childId', 'children.id').selectAll('doses').execute(),
-    fines: await vehicles
+  const userTableQueries = USER_TABLES.map((table) => [
+    table,
+    database.selectFrom(table).selectAll().where('userId', '=', userId),
+  ]);
+  return {
+    ...Object.fromEntries(userTableQueries),
+    users: database.selectFrom('users').selectAll().where('id', '=', userId),
+    bills: { execute: () => listUserBills(database, userId) },
+    doses: children.innerJoin('doses', 'childId', 'children.id').selectAll('doses'),
+    fines: vehicles
       .innerJoin('fines', (join) =>
         join
           .onRef('fines.emirate', '=', 'vehicles.emirate')
           .onRef('fines.plate', '=', 'vehicles.plate'),
       )
-      .selectAll('fines')
-      .execute(),
-    flightFollowers: await pushTokens
+      .selectAll('fines'),
+    flightFollowers: pushTokens
       .innerJoin('flightFollowers', 'flightFollowers.token', 'pushTokens.token')
-      .selectAll('flightFollowers')
-      .execute(),
-    paymentItems: await payments
+      .selectAll('flightFollowers'),
+    paymentItems: payments
       .innerJoin('paymentItems', 'paymentId', 'payments.id')
-      .selectAll('paymentItems')
-      .execute(),
+      .selectAll('paymentItems'),
     // The images themselves would make the file too large for a phone's memory.
-    photos: await database
-      .selectFrom('photos')
-      .select(['id', 'uploadedAt'])
-      .where('userId', '=', userId)
-      .execute(),
-    pushMessages: await pushTokens
+    photos: database.selectFrom('photos').select(['id', 'uploadedAt']).where('userId', '=', userId),
+    pushMessages: pushTokens
       .innerJoin('pushMessages', 'pushMessages.token', 'pushTokens.token')
       // The queue can still hold messages of the phone's previous user.
       .where(({ eb, ref }) =>
@@ -79,26 +81,18 @@ async function listPersonalRows(
           ref('pushTokens.sessionId'),
         ),
       )
-      .selectAll('pushMessages')
-      .execute(),
+      .selectAll('pushMessages'),
   };
-  for (const table of USER_TABLES) {
-    rowsByTable[table] = await database
-      .selectFrom(table)
-      .selectAll()
-      .where('userId', '=', userId)
-      .execute();
-  }
-  return rowsByTable;
 }
 
 export async function exportPersonalData(
   { database, clock }: Dependencies,
   userId: string,
 ): Promise<DataExport> {
-  const rowsByTable = await listPersonalRows(database, userId);
-  const records = Object.fromEntries(
-    Object.entries(rowsByTable).map(([table, rows]) => [table, rows.map(omitSecretColumns)]),
+  const entries = await pMap(
+    Object.entries(createQueryByTable(database, userId)),
+    async ([table, query]) => [table, (await query.execute()).map(omitSecretColumns)] as const,
+    { concurrency: MAX_CONCURRENT_QUERIES },
   );
-  return { exportedAt: clock.now().toISOString(), records };
+  return { exportedAt: clock.now().toISOString(), records: Object.fromEntries(entries) };
 }
