@@ -3,10 +3,8 @@ import { splitIntoBatches } from '../utils/split-into-batches.js';
 import type { Database } from './database.js';
 import type { DB } from './tables.generated.js';
 
-/** Keeps a statement below max_allowed_packet. */
-const INSERT_BATCH_SIZE = 2500;
-/** Keeps a statement's locks short, also where rows hold images or cascade to other tables. */
-export const DELETE_BATCH_SIZE = 500;
+/** Keeps a statement small in memory, and its locks short. */
+export const BATCH_SIZE = 500;
 
 /** A Kysely DELETE on any table. */
 export interface DeleteQuery {
@@ -18,7 +16,7 @@ export async function insertRows<Table extends keyof DB>(
   table: Table,
   rows: InsertObject<DB, Table>[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
     await database.insertInto(table).values(batch).execute();
   }
 }
@@ -27,9 +25,9 @@ export async function deleteInBatches(
   query: DeleteQuery,
   shutdownSignal: AbortSignal,
 ): Promise<void> {
-  let deletedCount = DELETE_BATCH_SIZE;
-  while (deletedCount === DELETE_BATCH_SIZE && !shutdownSignal.aborted) {
-    const { numDeletedRows } = await query.limit(DELETE_BATCH_SIZE).executeTakeFirstOrThrow();
+  let deletedCount = BATCH_SIZE;
+  while (deletedCount === BATCH_SIZE && !shutdownSignal.aborted) {
+    const { numDeletedRows } = await query.limit(BATCH_SIZE).executeTakeFirstOrThrow();
     deletedCount = Number(numDeletedRows);
   }
 }

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { DELETE_BATCH_SIZE, insertRows } from '../../../src/database/batches.js';
+import { BATCH_SIZE, insertRows } from '../../../src/database/batches.js';
 import { addToInboxes } from '../../../src/modules/notifications/create-notifications.js';
 import { markQuotesPaid, storeQuote } from '../../../src/modules/quotes/repository.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/time.js';
@@ -62,7 +62,7 @@ describe('rate limits', () => {
   }
 
   it('deletes more than one batch in a run', async () => {
-    await insertRateLimits(2 * DELETE_BATCH_SIZE + 1, clock.now());
+    await insertRateLimits(2 * BATCH_SIZE + 1, clock.now());
 
     await runRetentionAfter(0);
 
