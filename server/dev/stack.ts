@@ -5,6 +5,7 @@ import { createDatabase } from '../src/database/database.js';
 import { createHttpAgencyGateway } from '../src/gateway/http-agency-gateway.js';
 import { createLogger } from '../src/logger.js';
 import { createHttpPaymentGateway } from '../src/modules/payments/payment-gateway.js';
+import { queuePushSender } from '../src/modules/push/queue.js';
 import { systemClock, type Clock } from '../src/utils/time.js';
 import { DevConfig } from './config.js';
 import { createTemporaryDatabaseUrl, dropDatabase, prepareDatabase } from './databases.js';
@@ -49,6 +50,7 @@ export function createDevStack(
       email: createFakeCodeSender('email', simulator),
       sms: createFakeCodeSender('sms', simulator),
     },
+    pushSender: queuePushSender,
   };
   const app = buildApp(dependencies, [previewCorsPlugin, createFlightDelayPlugin(simulator)]);
 

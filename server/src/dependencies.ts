@@ -4,6 +4,7 @@ import type { Database } from './database/database.js';
 import type { AgencyGateway } from './gateway/agency-gateway.js';
 import type { CodeSenders } from './messaging/code-sender.js';
 import type { PaymentGateway } from './modules/payments/payment-gateway.js';
+import type { PushSender } from './modules/push/push-sender.js';
 import type { Clock } from './utils/time.js';
 
 /** Everything that an entry point supplies to `buildApp`. */
@@ -15,6 +16,7 @@ export interface Dependencies {
   agencyGateway: AgencyGateway;
   paymentGateway: PaymentGateway;
   codeSenders: CodeSenders;
+  pushSender: PushSender;
 }
 
 declare module 'fastify' {

@@ -7,6 +7,7 @@ import { createLogger } from './logger.js';
 import { createSmsCodeSender } from './messaging/sms-code-sender.js';
 import { createSmtpCodeSender } from './messaging/smtp-code-sender.js';
 import { createHttpPaymentGateway } from './modules/payments/payment-gateway.js';
+import { queuePushSender } from './modules/push/queue.js';
 import { exitWithError } from './utils/exit-with-error.js';
 import { systemClock } from './utils/time.js';
 
@@ -38,6 +39,7 @@ async function startServer(): Promise<void> {
       email: createSmtpCodeSender(config.SMTP_URL, config.MAIL_FROM),
       sms: createSmsCodeSender(agencyGateway),
     },
+    pushSender: queuePushSender,
   });
 
   closeWithGrace({ delay: config.GATEWAY_TIMEOUT_MS + SHUTDOWN_MARGIN_MS }, async (reason) => {

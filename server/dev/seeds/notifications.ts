@@ -13,7 +13,7 @@ const seedNotifications: Seed = async ({ app }) => {
     for (const [index, bill] of (await listUserBills(database, userId)).entries()) {
       await addToInboxes(
         database,
-        [{ ...formatBillNotification(bill), userId, kind: 'bill', recordId: bill.id }],
+        [{ ...formatBillNotification(bill), userId, kind: 'bill', recordId: bill.provider }],
         addMilliseconds(clock.now(), -(index + 1) * BILL_INTERVAL_MS),
       );
     }

@@ -6,7 +6,7 @@ import {
   type NotificationText,
 } from '../notifications/create-notifications.js';
 import { billIssued, type GatewayBill } from './gateway.js';
-import { getBillId, storeBills } from './repository.js';
+import { storeBills } from './repository.js';
 
 export function formatBillNotification({
   accountNumber,
@@ -22,10 +22,8 @@ export function formatBillNotification({
   };
 }
 
-async function handleBillIssued(
-  { transaction, now }: EventScope,
-  bill: GatewayBill,
-): Promise<void> {
+async function handleBillIssued(scope: EventScope, bill: GatewayBill): Promise<void> {
+  const { transaction, now } = scope;
   const links = await transaction
     .selectFrom('linkedAccounts')
     .select('userId')
@@ -37,11 +35,9 @@ async function handleBillIssued(
   }
   await storeBills(transaction, [bill], now);
   const text = formatBillNotification(bill);
-  const recordId = getBillId(bill);
   await createNotifications(
-    transaction,
-    links.map(({ userId }) => ({ ...text, userId, kind: 'bill', recordId })),
-    now,
+    scope,
+    links.map(({ userId }) => ({ ...text, userId, kind: 'bill', recordId: bill.provider })),
   );
 }
 

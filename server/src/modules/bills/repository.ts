@@ -14,7 +14,7 @@ export interface UserBill extends Selectable<Bills> {
   allowsPartial: boolean;
 }
 
-export function getBillId(bill: GatewayBill): string {
+function getBillId(bill: GatewayBill): string {
   return deriveRecordId('bill', bill.provider, bill.agencyReference);
 }
 

@@ -19,13 +19,11 @@ function formatFineNotification({ plate, amountFils, offence }: GatewayFine): No
   };
 }
 
-async function handleFineIssued(
-  { transaction, now }: EventScope,
-  fine: GatewayFine,
-): Promise<void> {
+async function handleFineIssued(scope: EventScope, fine: GatewayFine): Promise<void> {
+  const { transaction, now } = scope;
   const vehicles = await transaction
     .selectFrom('vehicles')
-    .select(['id', 'userId'])
+    .select('userId')
     .where('emirate', '=', fine.emirate)
     .where('plate', '=', fine.plate)
     .execute();
@@ -34,10 +32,10 @@ async function handleFineIssued(
   }
   await storeFines(transaction, [fine], now);
   const text = formatFineNotification(fine);
+  const recordId = `${fine.emirate}:${fine.plate}`;
   await createNotifications(
-    transaction,
-    vehicles.map(({ id, userId }) => ({ ...text, userId, kind: 'fine', recordId: id })),
-    now,
+    scope,
+    vehicles.map(({ userId }) => ({ ...text, userId, kind: 'fine', recordId })),
   );
 }
 

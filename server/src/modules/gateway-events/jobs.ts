@@ -14,13 +14,13 @@ async function processEvent(
   event: GatewayEvent,
   previousCursor: string,
 ): Promise<void> {
-  const { database, clock, logger } = dependencies;
+  const { database, clock, logger, pushSender } = dependencies;
   const { type, cursor } = event;
   try {
     await eventRetryPolicy.execute(() =>
       runTransaction(database, async (transaction) => {
         if (await advanceCursor(transaction, previousCursor, cursor)) {
-          await gatewayEvents.dispatchEvent({ transaction, now: clock.now() }, event);
+          await gatewayEvents.dispatchEvent({ transaction, now: clock.now(), pushSender }, event);
         }
       }),
     );

@@ -1,13 +1,10 @@
 import type { Static, TObject } from 'typebox';
-import type { Database } from '../../database/database.js';
 import { parseEventPayload, type GatewayEventType } from '../../gateway/event.js';
+import type { NotificationScope } from '../notifications/create-notifications.js';
 import type { GatewayEvent } from './gateway.js';
 
-export interface EventScope {
-  /** The transaction that also advances the cursor. */
-  transaction: Database;
-  now: Date;
-}
+/** Its transaction also advances the cursor. */
+export type EventScope = NotificationScope;
 
 /** It can run again after a rollback, so it must have no effect outside `scope.transaction`. */
 type EventHandler<Payload> = (scope: EventScope, payload: Payload) => Promise<void>;

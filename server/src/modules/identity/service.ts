@@ -71,7 +71,7 @@ export async function verifyIdentity(
   userId: string,
   verification: CodeVerification,
 ): Promise<void> {
-  const { database, clock } = dependencies;
+  const { database, clock, pushSender } = dependencies;
   const scope = { purpose: 'identity', userId } as const;
   const { identifier } = await verifyCode(dependencies, scope, verification);
   const identity = parseIdentity(identifier);
@@ -81,11 +81,9 @@ export async function verifyIdentity(
     const ownerId = await lockIdentityOwner(transaction, identity.nationalIdHash);
     if (ownerId !== undefined && ownerId !== userId) {
       await replaceIdentity(transaction, ownerId, null);
-      await createNotifications(
-        transaction,
-        [{ ...IDENTITY_MOVED_TEXT, userId: ownerId, kind: 'security', recordId: null }],
-        clock.now(),
-      );
+      await createNotifications({ transaction, now: clock.now(), pushSender }, [
+        { ...IDENTITY_MOVED_TEXT, userId: ownerId, kind: 'security', recordId: null },
+      ]);
     }
     await replaceIdentity(transaction, userId, identity);
   });

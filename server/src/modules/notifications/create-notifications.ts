@@ -3,10 +3,17 @@ import { insertRows } from '../../database/batches.js';
 import type { Database } from '../../database/database.js';
 import type { LocalizedText } from '../../schemas/common.js';
 import { groupBy } from '../../utils/group-by.js';
-import { pushSender } from '../push/push-sender.js';
+import type { PushSender } from '../push/push-sender.js';
 import { listRecipients, type Recipient } from '../push/tokens.js';
 import type { NotificationKind } from './schemas.js';
 import { omitMutedNotifications } from './settings.js';
+
+/** A notification is written in the transaction of the change that it announces. */
+export interface NotificationScope {
+  transaction: Database;
+  now: Date;
+  pushSender: PushSender;
+}
 
 export interface NotificationText {
   /** Can appear on a lock screen, so it holds no amount and no visa or court detail. */
@@ -45,9 +52,8 @@ export async function addToInboxes(
 
 /** Sends each title to its user's signed-in phones, unless the user has turned its kind off. */
 export async function pushToUsers(
-  transaction: Database,
+  { transaction, now, pushSender }: NotificationScope,
   notifications: Omit<NewNotification, 'body'>[],
-  now: Date,
 ): Promise<void> {
   const enabledNotifications = await omitMutedNotifications(transaction, notifications);
   const userIds = enabledNotifications.map(({ userId }) => userId);
@@ -73,20 +79,18 @@ export async function pushToUsers(
 
 /** Gives each notification an inbox row and a push. */
 export async function createNotifications(
-  transaction: Database,
+  scope: NotificationScope,
   notifications: NewNotification[],
-  now: Date,
 ): Promise<void> {
-  await addToInboxes(transaction, notifications, now);
-  await pushToUsers(transaction, notifications, now);
+  await addToInboxes(scope.transaction, notifications, scope.now);
+  await pushToUsers(scope, notifications);
 }
 
 /** Pushes public content, with its body. Each signed-in subscriber also gets one inbox row. */
 export async function notifySubscribers(
-  transaction: Database,
+  { transaction, now, pushSender }: NotificationScope,
   subscribers: Recipient[],
   content: NotificationContent,
-  now: Date,
 ): Promise<void> {
   const userIds = new Set(subscribers.flatMap(({ userId }) => userId ?? []));
   const notifications = [...userIds].map((userId) => ({ ...content, userId }));

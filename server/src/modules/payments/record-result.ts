@@ -43,7 +43,7 @@ async function storeCreditResults(
 
 /** Ends a pending payment. The request and the reconciliation job can both call it; one has effect. */
 export async function recordChargeResult(
-  { database, clock }: Dependencies,
+  { database, clock, pushSender }: Dependencies,
   handlers: PaymentHandlerRegistry,
   paymentId: string,
   { status: chargeStatus, failureCode, processorRef, creditResults }: ChargeResult,
@@ -83,6 +83,6 @@ export async function recordChargeResult(
     }
     const text = formatPaymentNotification(status, totalFils);
     const notification = { ...text, userId, kind: 'payment', recordId: paymentId } as const;
-    await createNotifications(transaction, [notification], now);
+    await createNotifications({ transaction, now, pushSender }, [notification]);
   });
 }

@@ -3,6 +3,7 @@ import { insertRows } from '../../database/batches.js';
 import type { Database } from '../../database/database.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../utils/time.js';
 import type { NotificationKind } from '../notifications/schemas.js';
+import type { OutgoingMessage, PushSender } from './push-sender.js';
 import { MAX_MESSAGES_PER_POLL, type PushMessage } from './schemas.js';
 
 const DEFAULT_TTL_MS = 7 * DAY_MS;
@@ -13,13 +14,7 @@ const TTL_MS_BY_KIND: Partial<Record<NotificationKind, number>> = {
   flight: 12 * HOUR_MS,
 };
 
-export interface OutgoingMessage extends Omit<PushMessage, 'id'> {
-  token: string;
-  /** A personal message reaches only this session. Null for public content. */
-  sessionId: string | null;
-}
-
-export async function enqueueMessages(
+async function enqueueMessages(
   transaction: Database,
   messages: OutgoingMessage[],
   now: Date,
@@ -31,6 +26,9 @@ export async function enqueueMessages(
   }));
   await insertRows(transaction, 'pushMessages', rows);
 }
+
+/** The production PushSender: phones poll the queue. */
+export const queuePushSender: PushSender = { sendMessages: enqueueMessages };
 
 /** Oldest first, since the ids are UUIDv7. */
 export function listQueuedMessages(

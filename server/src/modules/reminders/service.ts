@@ -81,7 +81,10 @@ function mergeIntoPushes(notifications: NewNotification[]): Push[] {
   return [...pushByUserId.values()];
 }
 
-export function sendReminders({ database, clock }: Dependencies, users: UserRange): Promise<void> {
+export function sendReminders(
+  { database, clock, pushSender }: Dependencies,
+  users: UserRange,
+): Promise<void> {
   const now = clock.now();
   const today = getCityDate(now);
   return runTransaction(database, async (transaction) => {
@@ -96,6 +99,6 @@ export function sendReminders({ database, clock }: Dependencies, users: UserRang
     const notifications = reminders.map((reminder) => createNotification(reminder, today));
     await recordSentReminders(transaction, users, reminders, today);
     await addToInboxes(transaction, notifications, now);
-    await pushToUsers(transaction, mergeIntoPushes(notifications), now);
+    await pushToUsers({ transaction, now, pushSender }, mergeIntoPushes(notifications));
   });
 }

@@ -23,12 +23,13 @@ function describeAccident({ id, severity, location, description }: Accident): No
 }
 
 const roadEventHandlers: FastifyPluginAsync = async (app) => {
-  app.gatewayEvents.subscribe(accidentReported, async ({ transaction, now }, accident) => {
+  app.gatewayEvents.subscribe(accidentReported, async (scope, accident) => {
+    const { transaction, now } = scope;
     await app.publicData.invalidateOnAllReplicas(transaction, listAccidents);
     const subscribers = await listRecipients(transaction, now, (builder) =>
       builder('hasAccidentAlerts', '=', true),
     );
-    await notifySubscribers(transaction, subscribers, describeAccident(accident), now);
+    await notifySubscribers(scope, subscribers, describeAccident(accident));
   });
 };
 

@@ -6,10 +6,11 @@ import { formatStatusNotification } from './notification-text.js';
 import type { SubmissionKind } from './schemas.js';
 
 async function applyStatusChange(
-  { transaction, now }: EventScope,
+  scope: EventScope,
   kind: SubmissionKind,
   change: StatusChange,
 ): Promise<void> {
+  const { transaction, now } = scope;
   const { number, status, version } = change;
   const row = await transaction
     .selectFrom('submissions')
@@ -32,7 +33,7 @@ async function applyStatusChange(
   if (hasStatusChanged && kind !== 'violation') {
     const text = formatStatusNotification(kind, change);
     const notification = { ...text, userId: row.userId, kind, recordId: row.id };
-    await createNotifications(transaction, [notification], now);
+    await createNotifications(scope, [notification]);
   }
 }
 

@@ -18,10 +18,10 @@ const STATUS_TEXTS: Record<TradeNameStatus, LocalizedText> = {
 };
 
 async function handleStatusChange(
-  { transaction, now }: EventScope,
+  scope: EventScope,
   { number, status, reason }: TradeNameStatusChange,
 ): Promise<void> {
-  const reservation = await transaction
+  const reservation = await scope.transaction
     .selectFrom('tradeNameReservations')
     .select(['id', 'userId', 'nameAr', 'nameEn'])
     .where('number', '=', number)
@@ -30,7 +30,7 @@ async function handleStatusChange(
   if (!reservation) {
     return;
   }
-  await transaction
+  await scope.transaction
     .updateTable('tradeNameReservations')
     .set({ status, reasonAr: reason?.ar ?? null, reasonEn: reason?.en ?? null })
     .where('id', '=', reservation.id)
@@ -46,7 +46,7 @@ async function handleStatusChange(
       en: `The name “${reservation.nameEn}” ${STATUS_TEXTS[status].en}.`,
     },
   };
-  await createNotifications(transaction, [notification], now);
+  await createNotifications(scope, [notification]);
 }
 
 const tradeNameEventHandlers: FastifyPluginAsync = async (app) => {

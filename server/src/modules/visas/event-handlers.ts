@@ -28,22 +28,18 @@ function formatVisaNotification(number: string, status: VisaApplicationStatus): 
 }
 
 const visaEventHandlers: FastifyPluginAsync = async (app) => {
-  app.gatewayEvents.subscribe(
-    visaApplicationStatusChanged,
-    async ({ transaction, now }, { number, status }) => {
-      const trackers = await transaction
-        .selectFrom('trackedVisaApplications')
-        .select('userId')
-        .where('number', '=', number)
-        .execute();
-      const notification = { ...formatVisaNotification(number, status), recordId: number };
-      await createNotifications(
-        transaction,
-        trackers.map(({ userId }) => ({ ...notification, userId, kind: 'visa_application' })),
-        now,
-      );
-    },
-  );
+  app.gatewayEvents.subscribe(visaApplicationStatusChanged, async (scope, { number, status }) => {
+    const trackers = await scope.transaction
+      .selectFrom('trackedVisaApplications')
+      .select('userId')
+      .where('number', '=', number)
+      .execute();
+    const notification = { ...formatVisaNotification(number, status), recordId: number };
+    await createNotifications(
+      scope,
+      trackers.map(({ userId }) => ({ ...notification, userId, kind: 'visa_application' })),
+    );
+  });
 };
 
 export default visaEventHandlers;

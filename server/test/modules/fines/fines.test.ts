@@ -144,10 +144,10 @@ describe('paying a fine', () => {
 });
 
 describe('the fine_issued event', () => {
-  it('notifies each owner, with their own vehicle as the record', async () => {
+  it('notifies each owner, with the plate as the record', async () => {
     const { user, vehicle, request } = await createUserWithVehicle(server);
     const otherUser = await server.signIn();
-    const otherVehicle = (await otherUser.post('/vehicles', request)).body;
+    await otherUser.post('/vehicles', request);
 
     issueFine(simulator, vehicle, 30_000);
     await runEventJob(server);
@@ -156,11 +156,12 @@ describe('the fine_issued event', () => {
       .selectFrom('notifications')
       .select(['userId', 'kind', 'recordId'])
       .where('userId', 'in', [user.id, otherUser.id])
-      .orderBy('recordId')
+      .orderBy('userId')
       .execute();
+    const recordId = `${vehicle.emirate}:${vehicle.plate}`;
     expect(notifications).toEqual([
-      { userId: user.id, kind: 'fine', recordId: vehicle.id },
-      { userId: otherUser.id, kind: 'fine', recordId: otherVehicle.id },
+      { userId: user.id, kind: 'fine', recordId },
+      { userId: otherUser.id, kind: 'fine', recordId },
     ]);
   });
 

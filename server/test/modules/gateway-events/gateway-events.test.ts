@@ -1,10 +1,12 @@
 import { Type } from 'typebox';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { appendBills, createProviderAccount } from '../../../dev/simulator/providers/accounts.js';
+import { buildApp } from '../../../src/app.js';
 import { defineGatewayEvent } from '../../../src/gateway/event.js';
 import { billIssued } from '../../../src/modules/bills/gateway.js';
 import { createNotifications } from '../../../src/modules/notifications/create-notifications.js';
 import { deliverEvent, runEventJob } from '../../support/gateway-events.js';
+import { registerPhone } from '../../support/push.js';
 import { startReplica } from '../../support/replica.js';
 import { startTestServer, type TestUser } from '../../support/test-server.js';
 
@@ -40,6 +42,20 @@ it("adds an issued bill to Home's total and to the bill list", async () => {
 
   expect((await user.get('/home')).body.totalDueFils).toBe(12_500);
   expect((await user.get('/bills')).body.items).toMatchObject([{ amountDueFils: 12_500 }]);
+});
+
+it('gives the pushes of an event only to the PushSender that buildApp received', async () => {
+  const user = await server.signIn();
+  const phone = await registerPhone(user);
+  const sendMessages = vi.fn();
+  const app = await buildApp({ ...server.app.dependencies, pushSender: { sendMessages } });
+  onTestFinished(() => app.close());
+  server.simulator.events.publish(billIssued, await prepareBill(user));
+
+  await runEventJob({ app });
+
+  expect(sendMessages.mock.lastCall[1]).toMatchObject([{ token: phone.token, kind: 'bill' }]);
+  expect(await phone.pollMessages()).toEqual([]);
 });
 
 it('processes an event once when two replicas poll together', async () => {
@@ -84,12 +100,10 @@ it('stores nothing from a handler that fails', async () => {
     payload: Type.Object({}),
   });
   const text = { ar: 'نص', en: 'Text' };
-  server.app.gatewayEvents.subscribe(failingEvent, async ({ transaction, now }) => {
-    await createNotifications(
-      transaction,
-      [{ userId: user.id, kind: 'bill', recordId: null, title: text, body: text }],
-      now,
-    );
+  server.app.gatewayEvents.subscribe(failingEvent, async (scope) => {
+    await createNotifications(scope, [
+      { userId: user.id, kind: 'bill', recordId: null, title: text, body: text },
+    ]);
     throw new Error('The handler failed after its insert');
   });
 

@@ -11,7 +11,8 @@ function notifyUser(user: TestUser, kind: NotificationKind = 'bill', recordId = 
   const title = { ar: 'عنوان', en: 'Title' };
   const body = { ar: '100.00 د.إ', en: 'AED 100.00' };
   const notification = { userId: user.id, kind, recordId, title, body };
-  return createNotifications(server.database, [notification], server.clock.now());
+  const { database: transaction, clock, pushSender } = server.app.dependencies;
+  return createNotifications({ transaction, now: clock.now(), pushSender }, [notification]);
 }
 
 async function listInbox(user: TestUser) {
