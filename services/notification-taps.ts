@@ -1,11 +1,15 @@
 import * as Notifications from 'expo-notifications';
 import { router, type Href } from 'expo-router';
+import { getRecordRoute, type RecordReference } from '@/utils/record-route';
+
+/** A local reminder names its route. A push names its record, since the server knows no routes. */
+type NotificationData = { route: Href } | RecordReference;
 
 function openTappedRoute({ notification }: Notifications.NotificationResponse): void {
   Notifications.clearLastNotificationResponse();
-  const route = notification.request.content.data?.route;
-  if (typeof route === 'string') {
-    router.navigate(route as Href);
+  const data = notification.request.content.data as NotificationData | null;
+  if (data) {
+    router.navigate('route' in data ? data.route : getRecordRoute(data));
   }
 }
 
@@ -19,7 +23,7 @@ function findLaunchResponse(): Notifications.NotificationResponse | null {
 }
 
 /**
- * Opens `data.route` of each tapped push or reminder, including the one that launched the app.
+ * Opens the screen of each tapped push or reminder, including the one that launched the app.
  * Returns the unsubscribe function.
  */
 export function subscribeToNotificationTaps(): () => void {

@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
 import { deletePersonalFiles } from '@/storage/personal-files';
 import type { TokenStorage } from '@/storage/token-storage';
 import { clearPersonalStores, loadPersistedStores } from '@/stores/persisted-store';
 import { personalDataOwnerStore, sessionStore, type Session } from '@/stores/session-store';
+import { dismissAllToasts } from '@/stores/toast-store';
 import type { OfflineCache } from './offline-cache';
+import { dismissSystemNotifications } from './push/system-notification';
 
 export interface SessionService {
   /** Loads the stores, the session and the cache from the phone. It makes no request. */
   restoreSession(): Promise<void>;
   startSession(session: Session): Promise<void>;
-  /** Keeps drafts and a pending payment, for the same user's next sign-in. */
+  /** Keeps open screens, drafts and a pending payment, for the same user's next sign-in. */
   expireSession(): Promise<void>;
   /** Removes everything personal from the phone. */
   endSession(): Promise<void>;
@@ -19,13 +22,28 @@ async function clearPersonalData(): Promise<void> {
   await clearPersonalStores();
 }
 
+/** A screen's route parameters and typed text can hold a plate or an application number. */
+function closeStackScreens(): void {
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+}
+
 export function createSessionService(
   tokenStorage: TokenStorage,
   offlineCache: OfflineCache,
 ): SessionService {
+  let hasScreensOfExpiredSession = false;
+
   async function expireSession(): Promise<void> {
+    hasScreensOfExpiredSession = router.canDismiss();
     sessionStore.setState({ session: null });
-    await Promise.all([tokenStorage.deleteValue(), offlineCache.changeOwner(null)]);
+    dismissAllToasts();
+    await Promise.all([
+      tokenStorage.deleteValue(),
+      offlineCache.changeOwner(null),
+      dismissSystemNotifications(),
+    ]);
   }
 
   return {
@@ -43,7 +61,11 @@ export function createSessionService(
     },
 
     async startSession(session) {
-      if (personalDataOwnerStore.getState().userId !== session.userId) {
+      const { userId: ownerId } = personalDataOwnerStore.getState();
+      if (ownerId !== session.userId) {
+        if (ownerId !== null && hasScreensOfExpiredSession) {
+          closeStackScreens();
+        }
         await clearPersonalData();
         await personalDataOwnerStore.setState({ userId: session.userId });
       }
@@ -55,6 +77,7 @@ export function createSessionService(
     expireSession,
 
     async endSession() {
+      closeStackScreens();
       await Promise.all([expireSession(), clearPersonalData()]);
     },
   };

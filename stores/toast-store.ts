@@ -20,3 +20,7 @@ export function showToast(message: string, tone: Tone = 'success', onPress?: () 
 export function dismissToast(): void {
   toastStore.setState(({ toasts }) => ({ toasts: toasts.slice(1) }));
 }
+
+export function dismissAllToasts(): void {
+  toastStore.setState({ toasts: [] });
+}

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import type { Schema } from '@/types/api';
 import { getDeadlineRoute } from './deadlines';
 
-type RecordReference = Pick<Schema<'Notification'>, 'kind' | 'recordId'>;
+export type RecordReference = Pick<Schema<'Notification'>, 'kind' | 'recordId'>;
 
 /** A flight's recordId is its direction and number: "departure:EK1". */
 function getFlightRoute(recordId: string): Href & string {
@@ -22,10 +22,10 @@ export function getRecordRoute({ kind, recordId }: RecordReference): Href & stri
   switch (kind) {
     case 'payment':
       return `/payments/${id}`;
+    // Their recordId is the target of the deadline of the same name.
     case 'bill':
-      return '/bills';
     case 'fine':
-      return `/vehicles/${id}`;
+      return getDeadlineRoute(kind, recordId ?? '');
     case 'ticket':
       return `/feedback/${id}`;
     case 'maintenance':
@@ -38,8 +38,9 @@ export function getRecordRoute({ kind, recordId }: RecordReference): Href & stri
       return getFlightRoute(recordId ?? '');
     case 'accident':
       return '/accidents';
+    // The only such notification asks the user to verify their ID again.
     case 'security':
-      return '/account/devices';
+      return '/verify-identity';
     case 'deadline':
       return getReminderRoute(recordId ?? '');
     // A newer server can send a kind that this version does not know.

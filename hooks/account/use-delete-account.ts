@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useDependencies } from '@/context/dependencies';
 import { showToast } from '@/stores/toast-store';
 import { useAction, type Action } from '../use-action';
@@ -12,7 +11,6 @@ export function useDeleteAccount(): Action {
     // Ending the session unmounts the screen, which would skip an `onSuccess`.
     run: async () => {
       await client.DELETE('/me');
-      router.dismissTo('/profile');
       await sessionService.endSession();
       showToast(t('accountDeletion.deleted'));
     },

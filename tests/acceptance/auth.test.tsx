@@ -146,4 +146,29 @@ describe('route guard', () => {
 
     expect(await screen.findByRole('checkbox', { name: /Electricity and water/ })).toBeVisible();
   });
+
+  it('closes the screen of an expired session when another user signs in', async () => {
+    const user = await backend.signIn();
+    await launchApp({ user, route: '/profile' });
+    await pressButton(/Full name/);
+    await backend.callApi(user, 'DELETE', '/auth/session');
+    await pressButton('Save');
+
+    await signInOnScreen(createEmail());
+
+    expect(await screen.findByRole('tab', { name: 'Profile', selected: true })).toBeVisible();
+  });
+
+  it('returns another user to a screen that they opened after the session expired', async () => {
+    const user = await backend.signIn();
+    await backend.callApi(user, 'DELETE', '/auth/session');
+    await launchApp({ user });
+    await screen.findByText(/^Sign in to see what is due/);
+    await pressButton('Utilities & Bills');
+    await pressButton('Linked accounts');
+
+    await signInOnScreen(createEmail());
+
+    expect(await screen.findByText('No linked accounts yet')).toBeVisible();
+  });
 });

@@ -1,5 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { payThroughApi } from '@/dev/backend/payments';
 import { registerPushBackgroundTask } from '@/services/push/background-task';
+import { getPushToken } from '@/services/push/push-token';
 import { backend, createTestDependencies, killApp, launchApp, restartApp } from '../support/app';
 import { DUE_DATE } from '../support/bills';
 import { runBackgroundTasks } from '../support/native-mocks/background-task';
@@ -23,8 +25,8 @@ async function issueBill(user) {
   });
 }
 
-async function launchRegisteredApp() {
-  const user = await backend.signIn();
+async function launchRegisteredApp(identifier?: string) {
+  const user = await backend.signIn(identifier);
   await launchApp({ user });
   await waitUntilRegistered();
   return user;
@@ -43,13 +45,23 @@ async function runTaskWhileClosed() {
   await runBackgroundTasks();
 }
 
+function findSystemNotification(kind: string) {
+  return waitFor(async () => {
+    await runTaskWhileClosed();
+    const request = mockNotifications.presented.find(({ content }) => content.data.kind === kind);
+    expect(request).toBeDefined();
+    return request;
+  });
+}
+
 describe('inbox', () => {
   it('opens the record of a row and marks that row as read', async () => {
     await launchInboxWithTwoBills();
 
     await userEvent.press((await screen.findAllByRole('button', { name: /New bill issued/ }))[0]);
 
-    expect(await screen.findByRole('tab', { name: 'Bills', selected: true })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Municipality' })).toBeVisible();
+    await pressButton('Back');
     expect(await screen.findByRole('tab', { value: { text: '1 unread' } })).toBeVisible();
   });
 
@@ -69,7 +81,7 @@ describe('push', () => {
 
     await userEvent.press(await findPushToast('New bill issued'));
 
-    expect(await screen.findByRole('tab', { name: 'Bills', selected: true })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Municipality' })).toBeVisible();
   });
 
   it('shows one system notification, without the amount, while the app is closed', async () => {
@@ -85,16 +97,16 @@ describe('push', () => {
     ]);
   });
 
-  it('opens the record from a cold start', async () => {
+  it("removes the user's system notifications at sign-out", async () => {
     const user = await launchRegisteredApp();
     killApp();
     await issueBill(user);
-    await runTaskWhileClosed();
-
-    tapNotification(mockNotifications.presented[0]);
+    await findSystemNotification('bill');
     await restartApp();
 
-    expect(await screen.findByRole('tab', { name: 'Bills', selected: true })).toBeVisible();
+    await signOutOnScreen();
+
+    expect(mockNotifications.presented).toEqual([]);
   });
 
   it('shows nothing personal after a sign-out that the server never received', async () => {
@@ -117,6 +129,112 @@ describe('push', () => {
     tapNotification([...mockNotifications.scheduled.values()][0]);
 
     expect(await screen.findByRole('heading', { name: 'Prayer times' })).toBeVisible();
+  });
+});
+
+describe('a tap that launches the app', () => {
+  function publishEvent(type: string, payload: object) {
+    return backend.callSimulator('POST', '/control/events', { type, payload });
+  }
+
+  async function changeFirstRecord(user, listRoute: string, eventType: string, status: string) {
+    const [{ number }] = (await backend.callApi(user, 'GET', listRoute)).items;
+    await publishEvent(eventType, { number, status, version: 3 });
+    return number;
+  }
+
+  /** Each `causePush` returns text that the record's screen shows. */
+  const CASES = [
+    {
+      kind: 'bill',
+      async causePush(user) {
+        await issueBill(user);
+        return 'Municipality';
+      },
+    },
+    {
+      kind: 'fine',
+      async causePush(user) {
+        const request = await backend.callSimulator('POST', '/control/vehicles', {});
+        const { emirate, plate } = await backend.callApi(user, 'POST', '/vehicles', request);
+        const fine = { emirate, plate, amountFils: 40_000 };
+        return (await backend.callSimulator('POST', '/control/fines', fine)).number;
+      },
+    },
+    {
+      kind: 'payment',
+      async causePush(user) {
+        const items = [{ kind: 'donation' as const, refId: 'charity_a', amountFils: 5000 }];
+        return (await payThroughApi(backend, user, { items })).receiptNumber;
+      },
+    },
+    {
+      kind: 'ticket',
+      identifier: 'resident@example.com',
+      causePush: (user) => changeFirstRecord(user, '/feedback', 'ticket_updated', 'submitted'),
+    },
+    {
+      kind: 'maintenance',
+      identifier: 'national@example.com',
+      causePush: (user) =>
+        changeFirstRecord(user, '/maintenance-requests', 'maintenance_updated', 'open'),
+    },
+    {
+      kind: 'trade_name',
+      identifier: 'business@example.com',
+      causePush: (user) =>
+        changeFirstRecord(user, '/trade-names', 'trade_name_status_changed', 'rejected'),
+    },
+    {
+      kind: 'visa_application',
+      async causePush(user) {
+        const number = '201/2025/1234567';
+        await backend.callApi(user, 'POST', '/tracked-visa-applications', { number });
+        await publishEvent('visa_application_status_changed', { number, status: 'approved' });
+        return 'Approved';
+      },
+    },
+    {
+      kind: 'flight',
+      async causePush(user) {
+        await backend.callApi(user, 'PUT', `/push/${getPushToken()}/flights/EK1`);
+        await backend.callSimulator('POST', '/control/flights/EK1/delay');
+        return 'EK1';
+      },
+    },
+    {
+      kind: 'accident',
+      async causePush(user) {
+        const [accident] = (await backend.callApi(null, 'GET', '/accidents')).items;
+        const subscription = { isSubscribed: true };
+        await backend.callApi(user, 'PUT', `/push/${getPushToken()}/accidents`, subscription);
+        await publishEvent('accident_reported', { ...accident, id: 'ACC-1' });
+        return accident.description.en;
+      },
+    },
+  ];
+
+  it.each(CASES)('opens the record of kind $kind', async ({ kind, identifier, causePush }) => {
+    const user = await launchRegisteredApp(identifier);
+    killApp();
+    const expectedText = await causePush(user);
+
+    tapNotification(await findSystemNotification(kind));
+    await restartApp();
+
+    await waitFor(() => expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull());
+    expect((await screen.findAllByText(expectedText, { exact: false }))[0]).toBeVisible();
+  });
+
+  it.each([
+    ['deadline', 'Coming up'],
+    ['security', 'Verify your ID'],
+  ])('opens the screen of kind %s, which has no recordId', async (kind, expectedTitle) => {
+    tapNotification({ content: { data: { kind, recordId: null } } });
+
+    await launchApp({ user: await backend.signIn() });
+
+    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeVisible();
   });
 });
 

@@ -32,6 +32,9 @@ jest.mock('expo-notifications', () => {
         : mockNotifications.presented.push(request),
     cancelScheduledNotificationAsync: async (identifier) =>
       mockNotifications.scheduled.delete(identifier),
+    dismissAllNotificationsAsync: async () => {
+      mockNotifications.presented = [];
+    },
     getLastNotificationResponse: () => mockNotifications.lastResponse,
     clearLastNotificationResponse: () => {
       mockNotifications.lastResponse = null;
