@@ -15,7 +15,10 @@ export function NameForm(): ReactElement {
   const { t } = useLocale();
   const { client } = useDependencies();
   const user = useUser();
-  const form = useForm({ values: { fullName: user?.fullName ?? '' } });
+  const form = useForm({
+    values: { fullName: user?.fullName ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
   const saveAction = useFormAction(form, {
     run: (body) => client.PATCH('/me', { body }),
     onSuccess: () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -33,8 +33,9 @@ export function ContactCodeFlow<Result>({
   fieldProps,
   validateIdentifier,
   requestCode,
+  children,
   ...codeEntryProps
-}: ContactCodeFlowProps<Result>): ReactElement {
+}: PropsWithChildren<ContactCodeFlowProps<Result>>): ReactElement {
   const { t } = useLocale();
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const form = useForm({ defaultValues: { identifier: '' } });
@@ -77,6 +78,7 @@ export function ContactCodeFlow<Result>({
         returnKeyType="send"
         onSubmitEditing={() => sendAction.start()}
       />
+      {children}
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { IntroductionCard } from '@/components/ui/IntroductionCard';
 import { useSignIn } from '@/hooks/auth/use-sign-in';
 import { useLocale } from '@/hooks/use-locale';
@@ -20,6 +22,12 @@ export function SignInFlow(): ReactElement {
       validateIdentifier={(identifier) => identifier !== '' || t('errors.identifier_invalid')}
       requestCode={requestCode}
       verifyCode={verifyCode}
-    />
+    >
+      <Button
+        variant="link"
+        label={t('privacy.title')}
+        onPress={() => router.navigate('/about/privacy')}
+      />
+    </ContactCodeFlow>
   );
 }

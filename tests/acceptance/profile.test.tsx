@@ -3,6 +3,7 @@ import { authenticateAsync } from 'expo-local-authentication';
 import { shareAsync } from 'expo-sharing';
 import { Appearance, AppState, Linking } from 'react-native';
 import { PALETTES } from '@/constants/theme';
+import { showToast } from '@/stores/toast-store';
 import { backend, launchApp, readDeviceStorage, restartApp, waitUntilCached } from '../support/app';
 import { emitAppStates } from '../support/app-state';
 import { mockFiles } from '../support/native-mocks/file-system';
@@ -242,13 +243,25 @@ describe('app lock', () => {
     expect(authenticateAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('lets a user who cannot unlock sign out', async () => {
+  it("closes the user's screens at a sign-out from the lock screen", async () => {
     await launchWithAppLock();
+    await pressButton('Help');
     await emitAppStates('background', 'active');
 
     await pressButton("Can't unlock? Sign out");
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+    expect(await screen.findByText('You are browsing as a guest')).toBeVisible();
+  });
+
+  it('discards a waiting toast at a sign-out from the lock screen', async () => {
+    await launchWithAppLock();
+    await emitAppStates('background', 'active');
+    showToast('New traffic fine', 'info');
+
+    await pressButton("Can't unlock? Sign out");
+
+    await screen.findByText('You are browsing as a guest');
+    expect(screen.queryByText('New traffic fine')).toBeNull();
   });
 
   it("turns itself off once the phone's screen lock is removed", async () => {
@@ -271,17 +284,31 @@ describe('app lock', () => {
   });
 });
 
-it('shows only the update screen and emergency numbers in an app below the minimum version', async () => {
-  const home = await backend.callApi(null, 'GET', '/home');
-  interceptRequests(async (request, sendRequest) =>
-    request.url.endsWith('/home')
-      ? Response.json({ ...home, minimumAppVersion: '99.0.0' })
-      : sendRequest(),
-  );
+describe('an app below the minimum version', () => {
+  async function launchOutdatedApp() {
+    const home = await backend.callApi(null, 'GET', '/home');
+    interceptRequests(async (request, sendRequest) =>
+      request.url.endsWith('/home')
+        ? Response.json({ ...home, minimumAppVersion: '99.0.0' })
+        : sendRequest(),
+    );
+    await launchApp();
+    await screen.findByRole('button', { name: 'Update now' });
+  }
 
-  await launchApp();
+  it('shows only the update screen and emergency numbers', async () => {
+    await launchOutdatedApp();
 
-  expect(await screen.findByRole('button', { name: 'Update now' })).toBeVisible();
-  expect(screen.getByRole('button', { name: /999/ })).toBeVisible();
-  expect(screen.queryByRole('tab')).toBeNull();
+    expect(screen.getByRole('button', { name: /999/ })).toBeVisible();
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
+  it('says what to do when the store cannot be opened', async () => {
+    await launchOutdatedApp();
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No app handles the URL'));
+
+    await pressButton('Update now');
+
+    expect(await screen.findByText(/^Open your phone's app store/)).toBeVisible();
+  });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { BackendUser, TemporaryBackend } from '@/dev/backend/temporary-backend';
-import { fillField, RESIDENT, type Scene } from '../scene';
+import { fillField, pressButton, RESIDENT, type Scene } from '../scene';
 
 async function signInOnThreeDevices(backend: TemporaryBackend): Promise<BackendUser> {
   const { identifier } = await backend.signIn(undefined, 'Galaxy S24');
@@ -16,6 +16,12 @@ const scenes: Scene[] = [
     user: RESIDENT,
     interact: ({ page, t }) =>
       page.getByText(t('profile.sections.settings')).evaluate((title) => title.scrollIntoView()),
+  },
+  {
+    name: 'sign-out',
+    route: '/profile',
+    user: RESIDENT,
+    interact: ({ page, t }) => pressButton(page, t('auth.signOut')),
   },
   { name: 'guest', route: '/profile' },
   { name: 'name', route: '/account/name', user: RESIDENT },
@@ -35,10 +41,36 @@ const scenes: Scene[] = [
     },
   },
   { name: 'devices', route: '/account/devices', user: signInOnThreeDevices },
+  {
+    name: 'devices-sign-out',
+    route: '/account/devices',
+    user: signInOnThreeDevices,
+    interact: ({ page, t }) => pressButton(page, t('account.devices.signOutOthers')),
+  },
   { name: 'export', route: '/account/export', user: RESIDENT },
   { name: 'delete', route: '/account/delete', user: RESIDENT },
+  {
+    name: 'delete-confirmation',
+    route: '/account/delete',
+    user: RESIDENT,
+    interact: ({ page, t }) => pressButton(page, t('accountDeletion.title')),
+  },
+  { name: 'accessibility', route: '/about/accessibility' },
   { name: 'privacy', route: '/about/privacy' },
   { name: 'help', route: '/about/help' },
+  {
+    name: 'locked',
+    route: '/',
+    user: RESIDENT,
+    async prepare({ page }) {
+      const storedValue = JSON.stringify({ state: { isEnabled: true }, version: 1 });
+      await page.addInitScript(`localStorage['liwan.store.personal.app-lock'] = '${storedValue}'`);
+      // In the foreground the lock would turn itself off, since a browser has no screen lock.
+      await page.addInitScript(
+        "Object.defineProperty(document, 'visibilityState', { value: 'hidden' })",
+      );
+    },
+  },
   {
     name: 'update',
     route: '/',
