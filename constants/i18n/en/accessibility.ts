@@ -11,15 +11,15 @@ export const accessibility = {
     },
     display: {
       title: 'Text and colour',
-      text: "Text follows your phone's size up to 200%, and you can enlarge it further in Profile. The light and dark themes both keep strong contrast. A status is always a word, never a colour alone.",
+      text: "Text follows your phone's size up to 200%, and you can enlarge it further in Profile. The tab bar's labels keep their size. The light and dark themes both keep strong contrast. A status is always a word, never a colour alone.",
     },
     interaction: {
       title: 'Touch and motion',
-      text: "Controls are large enough for a thumb, and whatever a swipe does also has a button. Animations follow your phone's setting for reduced motion.",
+      text: "Controls are large enough for a thumb, and whatever a swipe does also has a button. Sheets and loading animations follow your phone's setting for reduced motion.",
     },
     limitations: {
       title: 'Known limitations',
-      text: 'Maps are hard to use with a screen reader, so places are also listed as text. Liwan has not had an independent accessibility audit. If something is hard to use, please send us feedback.',
+      text: 'Maps are hard to use with a screen reader, so places are also listed as text. Liwan has not been tested with a screen reader on a phone, and has not had an independent accessibility audit. If a service is hard to use, tell its agency in Feedback and complaints.',
     },
   },
 } as const;

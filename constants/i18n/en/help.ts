@@ -15,7 +15,7 @@ export const help = {
     },
     identity: {
       title: 'Why am I asked to verify my ID?',
-      text: 'Visas, tenancy contracts, licences and housing records are shown only to their owner. The code goes to the mobile number registered with your ID, which can differ from the one in Liwan.',
+      text: 'Liwan lists your visas, tenancy contracts, licences and housing records only once it knows that they are yours. The code goes to the mobile number registered with your ID, which can differ from the one in Liwan.',
     },
     offline: {
       title: 'What works without a connection?',
@@ -23,11 +23,11 @@ export const help = {
     },
     lostPhone: {
       title: 'I lost my phone',
-      text: 'Sign in on another phone, open Signed-in devices in Profile and sign the lost one out. If you lost your number too, change it in Profile.',
+      text: 'Sign in on another phone, open Signed-in devices in Profile and sign the lost one out. If you lost your number too, sign in with the email address on your account and change the number in Profile.',
     },
     wrongRecord: {
       title: 'A record or an amount looks wrong',
-      text: 'Each record comes from the agency that keeps it. Send that agency feedback or a complaint, and you get a ticket number to follow.',
+      text: 'Each record comes from the agency that keeps it. Write to that agency in Feedback and complaints, and you get a ticket number to follow.',
     },
   },
 } as const;
