@@ -15,7 +15,7 @@ const scenes: Scene[] = [
     route: '/profile',
     user: RESIDENT,
     interact: ({ page, t }) =>
-      page.getByText(t('profile.sections.settings')).evaluate((title) => title.scrollIntoView()),
+      page.getByRole('heading', { name: t('profile.sections.settings') }).evaluate((title) => title.scrollIntoView()),
   },
   {
     name: 'sign-out',
