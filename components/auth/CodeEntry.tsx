@@ -54,12 +54,15 @@ export function CodeEntry<Result>({
     },
   });
 
+  // A mobile number that wraps inside an Arabic sentence reads out of order.
+  const message = t('auth.codeSent', { recipient: recipient.replaceAll(' ', '\u00a0') });
+
   return (
     <Screen
       title={title}
       footer={<ActionButton label={t('auth.confirmCode')} action={verifyAction} />}
     >
-      <IntroductionCard icon="mark-email-read" message={t('auth.codeSent', { recipient })} />
+      <IntroductionCard icon="mark-email-read" message={message} />
       <FormTextField
         control={form.control}
         name="code"

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
 import { NOTIFICATION_ICONS } from '@/constants/notification-icons';
 import { useMarkRead } from '@/hooks/notifications/use-inbox';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 import type { Schema } from '@/types/api';
@@ -18,6 +19,7 @@ interface NotificationRowProps {
 export function NotificationRow({ notification }: NotificationRowProps): ReactElement {
   const { tw } = useTheme();
   const { t, language, formatTime } = useLocale();
+  const isNarrow = useIsNarrowLayout();
   const markRead = useMarkRead(notification.id);
   const isUnread = notification.readAt === null;
 
@@ -36,7 +38,7 @@ export function NotificationRow({ notification }: NotificationRowProps): ReactEl
       subtitle={notification.body[language]}
       onPress={openRecord}
       trailing={
-        <View style={tw('items-center gap-1')}>
+        <View style={tw('items-center', isNarrow ? 'flex-row gap-2' : 'gap-1')}>
           <Typography variant="caption" color="textMuted">
             {formatTime(notification.createdAt)}
           </Typography>

@@ -7,6 +7,11 @@ import type { Schema } from '@/types/api';
 import { isolateLeftToRight } from '@/utils/characters';
 import { ProfileSection } from './ProfileSection';
 
+/** The zero-width space lets a long address wrap before its domain, not inside a word. */
+function formatEmail(email: string): string {
+  return isolateLeftToRight(email.replace('@', '\u200b@'));
+}
+
 export function PersonalDetailsSection({ user }: { user: Schema<'User'> }): ReactElement {
   const { t } = useLocale();
   return (
@@ -20,7 +25,7 @@ export function PersonalDetailsSection({ user }: { user: Schema<'User'> }): Reac
       <ListRow
         icon="mail"
         title={t('account.email.label')}
-        subtitle={user.email ? isolateLeftToRight(user.email) : t('profile.notAdded')}
+        subtitle={user.email ? formatEmail(user.email) : t('profile.notAdded')}
         onPress={() => router.navigate('/account/email')}
       />
       <ListRow

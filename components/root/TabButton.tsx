@@ -31,9 +31,10 @@ function UnreadBadge({ count }: { count: number }): ReactElement {
   const { tw } = useTheme();
   return (
     <View
-      style={tw(
-        'absolute start-1/2 top-0.5 ms-1 min-w-4.5 items-center rounded-full bg-danger px-1',
-      )}
+      style={[
+        tw('absolute top-0.5 ms-1 min-w-4.5 items-center rounded-full bg-danger px-1'),
+        { start: '50%' },
+      ]}
     >
       <Typography variant="tab" color="surface">
         {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
