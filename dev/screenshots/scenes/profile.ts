@@ -15,7 +15,9 @@ const scenes: Scene[] = [
     route: '/profile',
     user: RESIDENT,
     interact: ({ page, t }) =>
-      page.getByRole('heading', { name: t('profile.sections.settings') }).evaluate((title) => title.scrollIntoView()),
+      page
+        .getByRole('heading', { name: t('profile.sections.settings') })
+        .evaluate((title) => title.scrollIntoView()),
   },
   {
     name: 'sign-out',

@@ -172,7 +172,7 @@ describe('following', () => {
     });
 
     await app.gatewayEvents.dispatchEvent(
-      { transaction, now: clock.now() },
+      { transaction, now: clock.now(), pushSender: app.dependencies.pushSender },
       { cursor: '1', type: flightStatusChanged.type, payload: flight },
     );
 
