@@ -6,6 +6,11 @@ import { showToast } from '@/stores/toast-store';
 import type { CheckoutItem } from '@/utils/checkout-items';
 import { LOCALES } from './locale';
 
+export function announceEarlierPayment(): void {
+  const { t } = LOCALES[preferencesStore.getState().language];
+  showToast(t('payments.earlierPaymentFirst'), 'info');
+}
+
 /**
  * Opens the Payment screen for `items`. While an earlier payment has no result, the screen shows
  * that payment instead, so that the user cannot repeat it under a new id.
@@ -16,8 +21,7 @@ export function openCheckout(
 ): void {
   const { paymentId, isAwaitingResult } = checkoutStore.getState();
   if (isAwaitingResult) {
-    const { t } = LOCALES[preferencesStore.getState().language];
-    showToast(t('payments.earlierPaymentFirst'), 'info');
+    announceEarlierPayment();
   } else {
     checkoutStore.setState({ ...options, items, paymentId: paymentId ?? randomUUID() });
   }

@@ -19,12 +19,12 @@ function getOutcomeOfPayment(payment: Schema<'Payment'>): PaymentOutcome {
   return payment.status === 'pending' ? { type: 'pending' } : { type: 'final', payment };
 }
 
-/** Any other server error can occur after the charge. */
+/** Any other server error, and a proxy's response of any status, can follow the charge. */
 function isRejection(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    (error.code === 'agency_unavailable' || (error.problem.status ?? 500) < 500)
-  );
+  if (!(error instanceof ApiError) || error.code === 'service_unavailable') {
+    return false;
+  }
+  return error.code === 'agency_unavailable' || (error.problem.status ?? 500) < 500;
 }
 
 /** Stores that the payment is in flight before sending it, so that a restart resumes it. */
@@ -55,4 +55,25 @@ export async function fetchPaymentOutcome(client: ApiClient, id: string): Promis
   } catch (error) {
     return getErrorCode(error) === 'not_found' ? { type: 'not_received' } : { type: 'unknown' };
   }
+}
+
+function isRepeatedByCheckout({ id, status, items }: Schema<'Payment'>): boolean {
+  const checkout = checkoutStore.getState();
+  const hasSameItem = items.some(({ refId }) => checkout.items.some((item) => item.refId === refId));
+  return (
+    !checkout.isAwaitingResult &&
+    (id === checkout.paymentId || (status === 'pending' && hasSameItem))
+  );
+}
+
+/**
+ * Finds a payment that this phone is not waiting for: a delayed request that took the checkout's
+ * id, or a pending payment of the same item from before a sign-out or from another phone.
+ */
+export async function findEarlierPayment(
+  client: ApiClient,
+  signal: AbortSignal,
+): Promise<Schema<'Payment'> | undefined> {
+  const page = await getResponseBody(client.GET('/payments', { signal })).catch(() => null);
+  return page?.items.find(isRepeatedByCheckout);
 }

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useDependencies } from '@/context/dependencies';
 import { getCheckoutFailure, type CheckoutFailure } from '@/services/checkout-failure';
@@ -12,6 +13,7 @@ import { showToast } from '@/stores/toast-store';
 import type { Schema } from '@/types/api';
 import { useAction, type Action } from '../use-action';
 import { useLocale } from '../use-locale';
+import { useEarlierPaymentId } from './use-earlier-payment-id';
 import { usePaymentPolling } from './use-payment-polling';
 
 interface Checkout {
@@ -25,17 +27,24 @@ interface Checkout {
 export function useCheckout(paymentId: string): Checkout {
   const { client, api, queryClient } = useDependencies();
   const { t } = useLocale();
+  const isFocused = useIsFocused();
+  const earlierPaymentId = useEarlierPaymentId();
   const isAwaitingResult = useStore(checkoutStore, (checkout) => checkout.isAwaitingResult);
   const [lastOutcome, setLastOutcome] = useState<PaymentOutcome | null>(null);
 
   const handleOutcome = useCallback(
     (outcome: PaymentOutcome) => {
+      const isInconclusive = outcome.type === 'not_received' || outcome.type === 'unknown';
+      if (isInconclusive && !checkoutStore.getState().isAwaitingResult) {
+        return;
+      }
       setLastOutcome(outcome);
       if (outcome.type === 'id_conflict') {
         showToast(t('errors.payment_id_conflict'), 'warning');
         return;
       }
       if (outcome.type === 'pending' || outcome.type === 'unknown') {
+        checkoutStore.setState({ isAwaitingResult: true });
         return;
       }
       void queryClient.invalidateQueries(PERSONAL_QUERY_FILTER, { cancelRefetch: false });
@@ -45,7 +54,6 @@ export function useCheckout(paymentId: string): Checkout {
         const { queryKey } = api.queryOptions('get', '/payments/{id}', { params });
         queryClient.setQueryData(queryKey, outcome.payment);
         void notificationAsync(NotificationFeedbackType.Success);
-        router.replace(`/payments/${paymentId}`);
         return;
       }
 
@@ -63,7 +71,17 @@ export function useCheckout(paymentId: string): Checkout {
   });
   const hasSucceeded = lastOutcome?.type === 'final' && lastOutcome.payment.status === 'succeeded';
   const isConfirming = isAwaitingResult && !payAction.isPending && !hasSucceeded;
-  usePaymentPolling(isConfirming ? paymentId : null, handleOutcome);
+  // The server may still be pricing a request whose connection dropped.
+  const mayArriveLate = lastOutcome?.type === 'not_received' && !payAction.isPending;
+  usePaymentPolling(isFocused && (isConfirming || mayArriveLate) ? paymentId : null, handleOutcome);
+
+  const receiptPaymentId = hasSucceeded ? paymentId : earlierPaymentId;
+  useEffect(() => {
+    // `replace` acts on the top screen, which a tapped notification can have changed.
+    if (receiptPaymentId && isFocused) {
+      router.replace(`/payments/${receiptPaymentId}`);
+    }
+  }, [receiptPaymentId, isFocused]);
 
   return {
     payAction,

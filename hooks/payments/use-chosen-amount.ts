@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { checkoutStore } from '@/stores/checkout-store';
 import type { Schema } from '@/types/api';
 import { parseAmount } from '@/utils/parse-number';
 import { useAmountValidation } from '../use-amount-validation';
@@ -14,11 +15,24 @@ export interface ChosenAmount {
   showError: () => void;
 }
 
+const EMPTY_STATE = { text: '', isErrorShown: false };
+
 /** The state of an amount that the user chooses, for a top-up or a donation. */
 export function useChosenAmount(options: Schema<'AmountOptions'> | undefined): ChosenAmount {
   const { t } = useLocale();
   const validateAmount = useAmountValidation();
-  const [{ text, isErrorShown }, setState] = useState({ text: '', isErrorShown: false });
+  const [{ text, isErrorShown }, setState] = useState(EMPTY_STATE);
+
+  // An amount that is still chosen after its receipt would look unpaid.
+  useEffect(
+    () =>
+      checkoutStore.subscribe(({ paymentId }) => {
+        if (paymentId === null) {
+          setState(EMPTY_STATE);
+        }
+      }),
+    [],
+  );
 
   const stepFils = options?.stepFils ?? 1;
   const amountFils = parseAmount(text).value ?? 0;

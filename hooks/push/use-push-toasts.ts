@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useDependencies } from '@/context/dependencies';
 import type { PushMessage } from '@/services/push/push-service';
 import { PERSONAL_QUERY_FILTER } from '@/services/query-client';
+import { checkoutStore } from '@/stores/checkout-store';
 import { showToast } from '@/stores/toast-store';
 import { getRecordRoute } from '@/utils/record-route';
 
@@ -14,8 +15,8 @@ const AFFECTED_QUERY_FILTERS: QueryFilters[] = [
 ];
 
 function showPushToast(message: PushMessage): void {
-  // The Payment screen has shown the result. A late "not completed" could follow a successful retry.
-  if (message.kind === 'payment') {
+  // A late "Payment failed" must not follow a successful retry, which has another payment id.
+  if (message.kind === 'payment' && message.recordId !== checkoutStore.getState().paymentId) {
     return;
   }
   const text = [message.title, message.body].filter(Boolean).join('\n');

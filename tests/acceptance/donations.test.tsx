@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { backend, launchApp } from '../support/app';
-import { fillField, payByCard, pressButton } from '../support/user-actions';
+import { fillField, payAndCloseReceipt, payByCard, pressButton } from '../support/user-actions';
 
 it.each([
   ['Ghaith Foundation', 'Food parcels'],
@@ -17,4 +17,14 @@ it.each([
 
   await screen.findByText('Receipt number');
   expect(screen.getByText(`Donation to ${foundation}`)).toBeVisible();
+});
+
+it('clears the amount after its receipt', async () => {
+  await launchApp({ route: '/donations/charity_a', user: await backend.signIn() });
+  await fillField('Amount', '25');
+  await pressButton('Donate · AED 25.00');
+
+  await payAndCloseReceipt();
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('');
 });

@@ -37,8 +37,8 @@ export const payments = {
   },
   confirmingMessage:
     'There is no need to pay again. You can close the app, and the result will be here when you return.',
-  connectionLost: 'The connection dropped. We will check this payment as soon as it is back.',
-  notReceived: 'Your payment did not reach us, and you were not charged. Try again.',
+  connectionLost: "We can't check this payment right now. We will keep trying.",
+  notReceived: 'Your payment has not reached us. Try again here: you will not be charged twice.',
   earlierPaymentFirst: 'This is your earlier payment. Start the new one once you see its result.',
   failures: {
     card_declined: 'Your bank declined this card. You were not charged. Try another card.',
