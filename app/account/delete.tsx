@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { PersonalDataRows } from '@/components/account/PersonalDataRows';
+import { PendingPaymentNotice } from '@/components/payments/PendingPaymentNotice';
 import { ProfileSection } from '@/components/profile/ProfileSection';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -19,6 +20,7 @@ export default function DeleteAccountScreen(): ReactElement {
       title={title}
       footer={<Button variant="danger" label={title} onPress={() => setIsConfirming(true)} />}
     >
+      <PendingPaymentNotice />
       <PersonalDataRows title={t('accountDeletion.removed')} />
       <ProfileSection title={t('accountDeletion.kept')}>
         <ListRow

@@ -101,6 +101,17 @@ describe('when the gateway charges and its response is lost', () => {
     await waitFor(() => expect(screen.root).toHaveTextContent(/Current balanceAED 100.00/));
   });
 
+  it('shows that payment before the account is deleted', async () => {
+    await createPendingPayment();
+    await pressButton('Go back');
+    act(() => router.navigate('/account/delete'));
+    await backend.clearFaults();
+
+    await pressButton('View');
+
+    expect(await findReceipt()).toBeVisible();
+  });
+
   it('announces the result to a user who has left the Payment screen', async () => {
     await createPendingPayment();
     await waitUntilRegistered();

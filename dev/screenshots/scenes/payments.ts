@@ -2,7 +2,8 @@ import { TEST_CARD_NUMBERS } from '@/server/dev/test-cards';
 import { payThroughApi } from '../../backend/payments';
 import type { BackendUser, TemporaryBackend } from '../../backend/temporary-backend';
 import { payByCard } from '../payment-steps';
-import { fillField, pressButton, RESIDENT, type Scene } from '../scene';
+import { fillField, pressButton, RESIDENT, type Scene, type SceneContext } from '../scene';
+import { PREVIEW_API_URL } from '../scene-page';
 
 async function createUserWithFareCards(backend: TemporaryBackend): Promise<BackendUser> {
   const user = await backend.signIn();
@@ -23,6 +24,13 @@ async function createUserWithPayments(backend: TemporaryBackend): Promise<Backen
   await payThroughApi(backend, user, { items: [topUp] });
   await backend.clearFaults();
   return user;
+}
+
+async function payDonation(context: SceneContext): Promise<void> {
+  const { page, t } = context;
+  await fillField(page, t('common.amount'), '25');
+  await pressButton(page, t('donations.donate'));
+  await payByCard(context, 2500);
 }
 
 const scenes: Scene[] = [
@@ -54,6 +62,32 @@ const scenes: Scene[] = [
     },
   },
   { name: 'donation', route: '/donations/charity_a', user: RESIDENT },
+  {
+    name: 'confirming',
+    route: '/donations/charity_a',
+    user: RESIDENT,
+    prepare: ({ page }) => page.route(`${PREVIEW_API_URL}/payments{,/*}`, (route) => route.abort()),
+    async interact(context) {
+      await payDonation(context);
+      await context.page.getByText(context.t('payments.connectionLost')).waitFor();
+    },
+  },
+  {
+    name: 'not-received',
+    route: '/donations/charity_a',
+    user: RESIDENT,
+    prepare: ({ page }) => page.route(`${PREVIEW_API_URL}/payments`, (route) => route.abort()),
+    async interact(context) {
+      await payDonation(context);
+      await context.page.getByText(context.t('payments.notReceived')).waitFor();
+    },
+  },
+  {
+    name: 'refunded',
+    route: '/payments',
+    user: createUserWithPayments,
+    interact: ({ page, t }) => pressButton(page, t('payments.history.statuses.refunded')),
+  },
   { name: 'history', route: '/payments', user: createUserWithPayments },
 ];
 

@@ -1,6 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createProviderAccount } from '../../../dev/simulator/providers/accounts.js';
-import { createLinkedBill, createPaymentRequest } from '../../support/payments.js';
+import { PoolTimeoutError } from '../../../src/database/errors.js';
+import { createLinkedBill, createPaymentRequest, listCharges, reconcilePayments } from '../../support/payments.js';
 import { startTestServer } from '../../support/test-server.js';
 
 const server = await startTestServer();
@@ -119,5 +120,59 @@ describe('a top-up', () => {
     const { linkedAccountId } = await createLinkedBill(server, user);
 
     expect((await user.post('/payments', createTopUpRequest(linkedAccountId))).status).toBe(404);
+  });
+});
+
+describe('a top-up, which takes no debt lock,', () => {
+  /** Fails the next transaction that records a charge. */
+  function failNextRecording() {
+    vi.spyOn(server.app.paymentHandlers, 'applyItems').mockRejectedValueOnce(
+      new PoolTimeoutError('MySQL did not answer'),
+    );
+  }
+
+  async function createUnrecordedCharge() {
+    const { user, id } = await createUserWithAccount('toll');
+    const request = createTopUpRequest(id);
+    failNextRecording();
+    expect((await user.post('/payments', request)).body.code).toBe('service_unavailable');
+    const getPayment = async () => (await user.get(`/payments/${request.id}`)).body;
+    return { user, id, request, getPayment };
+  }
+
+  it('is credited once when its request is repeated in parallel', async () => {
+    const { user, id, getAccount } = await createUserWithAccount('toll');
+    const request = createTopUpRequest(id);
+
+    await Promise.all(Array.from({ length: 10 }, () => user.post('/payments', request)));
+
+    expect((await getAccount()).balanceFils).toBe(10_000);
+  });
+
+  it('ends in a receipt when MySQL times out after the charge', async () => {
+    const { request, getPayment } = await createUnrecordedCharge();
+
+    await reconcilePayments(server);
+
+    expect((await getPayment()).status).toBe('succeeded');
+    expect(listCharges(server, request.id)).toHaveLength(1);
+  });
+
+  it('ends in a receipt when its account is unlinked while it is pending', async () => {
+    const { user, id, getPayment } = await createUnrecordedCharge();
+    await user.delete(`/linked-accounts/${id}`);
+
+    await reconcilePayments(server);
+
+    expect((await getPayment()).items).toMatchObject([{ agency: 'toll', balanceFils: 10_000 }]);
+  });
+
+  it('answers a repeat with the stored payment while its provider is unavailable', async () => {
+    const { user, id } = await createUserWithAccount('toll');
+    const request = createTopUpRequest(id);
+    await user.post('/payments', request);
+    server.simulator.faults.set('toll', { mode: 'unavailable' });
+
+    expect((await user.post('/payments', request)).body.status).toBe('succeeded');
   });
 });
