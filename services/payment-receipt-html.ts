@@ -1,5 +1,6 @@
 import { LOGO_PATH, PALETTES } from '@/constants/theme';
 import type { Schema } from '@/types/api';
+import { isolateLeftToRight } from '@/utils/characters';
 import type { Locale } from './locale';
 import { listItemDetails, listPaymentDetails, type ReceiptDetail } from './payment-details';
 import { getItemSubtitle, getItemTitle } from './payment-text';
@@ -20,7 +21,7 @@ const STYLE_SHEET = `
   small { display: block; font-weight: 400; white-space: pre-line; }
   small, .detail th { color: ${colors.textMuted}; }
   .item, .total { border-top: 1px solid ${colors.border}; font-weight: 600; }
-  .item > *, .total > * { padding-top: 10px; }
+  .item > *, .total > * { padding: 10px 0; }
   .total { border-top: 2px solid ${colors.text}; font-size: 18px; }
 `;
 
@@ -39,11 +40,15 @@ function renderDetails(details: ReceiptDetail[]): string {
   return details.map(({ label, value }) => renderRow('detail', label, value)).join('');
 }
 
+/** Details go under the title, so that a balance is not read as part of the total. */
 function renderItem(item: Schema<'PaymentItem'>, locale: Locale): string {
   const { t, formatAmount } = locale;
-  const amount = formatAmount(item.amountFils);
-  const itemRow = renderRow('item', getItemTitle(item, t), amount, getItemSubtitle(item, t));
-  return itemRow + renderDetails(listItemDetails(item, locale));
+  const details = listItemDetails(item, locale).map(
+    ({ label, value, isReference }) =>
+      `${label}: ${isReference ? isolateLeftToRight(value) : value}`,
+  );
+  const subtitle = [getItemSubtitle(item, t), ...details].filter(Boolean).join('\n');
+  return renderRow('item', getItemTitle(item, t), formatAmount(item.amountFils), subtitle);
 }
 
 export function renderReceiptHtml(payment: Schema<'Payment'>, locale: Locale): string {

@@ -59,7 +59,9 @@ export async function fetchPaymentOutcome(client: ApiClient, id: string): Promis
 
 function isRepeatedByCheckout({ id, status, items }: Schema<'Payment'>): boolean {
   const checkout = checkoutStore.getState();
-  const hasSameItem = items.some(({ refId }) => checkout.items.some((item) => item.refId === refId));
+  const hasSameItem = items.some(({ refId }) =>
+    checkout.items.some((item) => item.refId === refId),
+  );
   return (
     !checkout.isAwaitingResult &&
     (id === checkout.paymentId || (status === 'pending' && hasSameItem))

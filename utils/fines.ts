@@ -1,4 +1,5 @@
 import type { Schema } from '@/types/api';
+import { joinDetails } from './characters';
 import type { CheckoutItem } from './checkout-items';
 
 export type FineDisplayStatus = Schema<'Fine'>['status'] | 'overdue';
@@ -7,17 +8,13 @@ export function getFineDisplayStatus(fine: Schema<'Fine'>, today: string): FineD
   return fine.status === 'open' && fine.dueDate < today ? 'overdue' : fine.status;
 }
 
-export function createFineCheckoutItem({
-  id,
-  amountFils,
-  plate,
-}: Pick<Schema<'Fine'>, 'id' | 'amountFils' | 'plate'>): CheckoutItem {
+export function createFineCheckoutItem(fine: Schema<'Fine'>): CheckoutItem {
   return {
     kind: 'fine',
-    refId: id,
-    amountFils,
+    refId: fine.id,
+    amountFils: fine.amountFils,
     agency: 'police',
-    subject: plate,
+    subject: joinDetails(fine.plate, fine.number),
     isPartial: false,
   };
 }

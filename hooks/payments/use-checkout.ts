@@ -35,6 +35,7 @@ export function useCheckout(paymentId: string): Checkout {
   const handleOutcome = useCallback(
     (outcome: PaymentOutcome) => {
       const isInconclusive = outcome.type === 'not_received' || outcome.type === 'unknown';
+      // Polling continues after a 404, behind the card sheet, which only a result may close.
       if (isInconclusive && !checkoutStore.getState().isAwaitingResult) {
         return;
       }

@@ -198,16 +198,19 @@ it('does not replay a payment when the connection returns', async () => {
   expect(sentRequests.filter((request) => request === 'POST /payments')).toHaveLength(1);
 });
 
-it.each([408, 502])('ends in a receipt when a proxy answers %i after the charge', async (status) => {
-  await openCardSheet();
+it.each([408, 502])(
+  'ends in a receipt when a proxy answers %i after the charge',
+  async (status) => {
+    await openCardSheet();
 
-  await payWithResponse(async (sendRequest) => {
-    await sendRequest();
-    return new Response('<html></html>', { status });
-  });
+    await payWithResponse(async (sendRequest) => {
+      await sendRequest();
+      return new Response('<html></html>', { status });
+    });
 
-  expect(await findReceipt()).toBeVisible();
-});
+    expect(await findReceipt()).toBeVisible();
+  },
+);
 
 it('keeps the payment id when an overloaded server refuses the request', async () => {
   const user = await openCardSheet();

@@ -45,6 +45,14 @@ describe('renderReceiptHtml', () => {
     expect(renderReceiptHtml(PAYMENT, LOCALES.en)).toContain('&#60;b&#62;Salt &#38; Sand');
   });
 
+  it('keeps a balance out of the column of amounts', () => {
+    const items = [{ ...ITEM, kind: 'topup', agency: 'toll', balanceFils: 5000 }];
+
+    expect(renderReceiptHtml({ ...PAYMENT, items }, LOCALES.en)).toContain(
+      'New balance: AED 50.00</small>',
+    );
+  });
+
   it('writes Arabic from right to left', () => {
     const html = renderReceiptHtml(PAYMENT, LOCALES.ar);
 

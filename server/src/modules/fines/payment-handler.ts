@@ -16,7 +16,7 @@ const fineHandler: PaymentHandler<FineRow> = {
       agency: 'police',
       agencyReference: fine.number,
       debtReference: fine.number,
-      subject: fine.plate,
+      subject: `${fine.plate} · ${fine.number}`,
       isPartial: false,
     };
   },

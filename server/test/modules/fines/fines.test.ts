@@ -101,6 +101,14 @@ describe('paying a fine', () => {
     expect(await listStoredFines(fine)).toMatchObject([{ status: 'paid' }]);
   });
 
+  it('names the plate and the fine number on the receipt', async () => {
+    const { user, fine } = await createUserWithFine();
+
+    const { items } = (await payFine(user, fine)).body;
+
+    expect(items).toMatchObject([{ subject: `${fine.plate} · ${fine.number}` }]);
+  });
+
   it('rejects another amount', async () => {
     const { user, fine } = await createUserWithFine();
 

@@ -1,7 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createProviderAccount } from '../../../dev/simulator/providers/accounts.js';
 import { PoolTimeoutError } from '../../../src/database/errors.js';
-import { createLinkedBill, createPaymentRequest, listCharges, reconcilePayments } from '../../support/payments.js';
+import {
+  createLinkedBill,
+  createPaymentRequest,
+  listCharges,
+  reconcilePayments,
+} from '../../support/payments.js';
 import { startTestServer } from '../../support/test-server.js';
 
 const server = await startTestServer();
