@@ -11,7 +11,9 @@ import { addRecentValue } from '@/stores/recent-values-store';
 function ServiceRow({ service }: { service: Service }): ReactElement {
   const { t, language } = useLocale();
   const isUnavailable = useUnavailableServiceCount([service]) > 0;
+  const title = service.name[language];
   const agencyName = service.agency && t(`agencies.${service.agency}`);
+  const subtitle = agencyName && !title.includes(agencyName) ? agencyName : null;
 
   function openService(): void {
     addRecentValue('serviceIds', service.id);
@@ -22,8 +24,8 @@ function ServiceRow({ service }: { service: Service }): ReactElement {
     <ListRow
       icon={isUnavailable ? 'cloud-off' : service.icon}
       tone={isUnavailable ? 'warning' : undefined}
-      title={service.name[language]}
-      subtitle={isUnavailable ? t('states.unavailable') : agencyName}
+      title={title}
+      subtitle={isUnavailable ? t('states.unavailable') : subtitle}
       onPress={openService}
     />
   );

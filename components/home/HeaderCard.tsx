@@ -8,6 +8,7 @@ import { Typography } from '@/components/ui/Typography';
 import { MINUTE_MS } from '@/constants/time';
 import { WEATHER_ICONS } from '@/constants/weather-icons';
 import { useUpcomingPrayerDays } from '@/hooks/prayer-times/use-prayer-days';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocale } from '@/hooks/use-locale';
 import { useNowMs } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
@@ -21,6 +22,7 @@ import { TotalDue } from './TotalDue';
 export function HeaderCard({ home }: { home: Schema<'Home'> | undefined }): ReactElement {
   const { tw } = useTheme();
   const { t, formatDate } = useLocale();
+  const isNarrow = useIsNarrowLayout();
   const nowMs = useNowMs(MINUTE_MS);
   const today = getCityDate(nowMs);
   const nextPrayer = findNextPrayer(useUpcomingPrayerDays({ shouldFetch: false }), nowMs);
@@ -37,13 +39,13 @@ export function HeaderCard({ home }: { home: Schema<'Home'> | undefined }): Reac
           <Typography variant="caption" color="textMuted">
             {formatDate(today, 'EEEE d MMMM')}
           </Typography>
-          <Typography variant="title" role="heading">
+          <Typography variant={isNarrow ? 'section' : 'title'} role="heading">
             {fullName
               ? t('home.namedGreeting', { greeting, name: getGivenName(fullName) })
               : greeting}
           </Typography>
         </View>
-        <BrandMark size={40} />
+        {!isNarrow && <BrandMark size={40} />}
       </View>
       <View style={tw('flex-row flex-wrap gap-x-2')}>
         {nextPrayer && (

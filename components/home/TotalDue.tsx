@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { useIsSignedIn } from '@/hooks/auth/use-is-signed-in';
 import { usePayAll } from '@/hooks/home/use-pay-all';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 import { openLinkAccountForm } from '@/services/navigation';
@@ -14,15 +15,29 @@ import { joinDetails } from '@/utils/characters';
 
 const ROW_CLASS_NAME = 'flex-row flex-wrap items-center gap-3 border-t border-border pt-3';
 
-function Invitation({ message, button }: { message: string; button: ButtonProps }): ReactElement {
+function SummaryRow({
+  button,
+  children,
+}: PropsWithChildren<{ button: ButtonProps }>): ReactElement {
   const { tw } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={tw(ROW_CLASS_NAME)}>
+    <View style={tw(ROW_CLASS_NAME, 'justify-between')}>
+      {children}
+      <View style={tw(isNarrow && 'w-full')}>
+        <Button {...button} />
+      </View>
+    </View>
+  );
+}
+
+function Invitation({ message, button }: { message: string; button: ButtonProps }): ReactElement {
+  return (
+    <SummaryRow button={button}>
       <Typography color="textMuted" className="min-w-36 flex-1">
         {message}
       </Typography>
-      <Button {...button} />
-    </View>
+    </SummaryRow>
   );
 }
 
@@ -30,6 +45,7 @@ export function TotalDue({ home }: { home: Schema<'Home'> | undefined }): ReactE
   const { tw } = useTheme();
   const { t, formatAmount } = useLocale();
   const isSignedIn = useIsSignedIn();
+  const isNarrow = useIsNarrowLayout();
   const payAllAction = usePayAll();
 
   if (!isSignedIn) {
@@ -62,8 +78,14 @@ export function TotalDue({ home }: { home: Schema<'Home'> | undefined }): ReactE
       </View>
     );
   }
+  const button: ButtonProps = {
+    label: t('home.payAll'),
+    onPress: payAllAction.start,
+    isPending: payAllAction.isPending,
+    isDisabled: payAllAction.isOffline,
+  };
   return (
-    <View style={tw(ROW_CLASS_NAME, 'justify-between')}>
+    <SummaryRow button={button}>
       <View accessible style={tw('shrink')}>
         <Typography variant="caption" color="textMuted">
           {joinDetails(
@@ -72,14 +94,10 @@ export function TotalDue({ home }: { home: Schema<'Home'> | undefined }): ReactE
             home.dueFineCount > 0 && t('home.fineCount', { count: home.dueFineCount }),
           )}
         </Typography>
-        <Typography variant="amount">{formatAmount(home.totalDueFils)}</Typography>
+        <Typography variant={isNarrow ? 'title' : 'amount'}>
+          {formatAmount(home.totalDueFils)}
+        </Typography>
       </View>
-      <Button
-        label={t('home.payAll')}
-        onPress={payAllAction.start}
-        isPending={payAllAction.isPending}
-        isDisabled={payAllAction.isOffline}
-      />
-    </View>
+    </SummaryRow>
   );
 }

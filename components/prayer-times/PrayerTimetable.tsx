@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -6,6 +7,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Typography } from '@/components/ui/Typography';
 import { usePrayerReminderSettings } from '@/hooks/prayer-times/use-prayer-reminder-settings';
 import { useLocale } from '@/hooks/use-locale';
+import { useTheme } from '@/hooks/use-theme';
 import type { Schema } from '@/types/api';
 
 const TIMETABLE_ROWS = [
@@ -18,6 +20,7 @@ const TIMETABLE_ROWS = [
 ] as const;
 
 export function PrayerTimetable({ day }: { day: Schema<'PrayerDay'> }): ReactElement {
+  const { tw } = useTheme();
   const { t, formatTime } = useLocale();
   const { remindedPrayers, isPermissionDenied, setReminder } = usePrayerReminderSettings();
   return (
@@ -29,9 +32,12 @@ export function PrayerTimetable({ day }: { day: Schema<'PrayerDay'> }): ReactEle
             key={name}
             icon={icon}
             title={t(`prayerTimes.names.${name}`)}
-            subtitle={formatTime(day[name])}
+            trailing={<Typography variant="section">{formatTime(day[name])}</Typography>}
             control={
-              name !== 'sunrise' && (
+              name === 'sunrise' ? (
+                // As wide as a toggle, so that the times stay in one column.
+                <View style={tw('w-11')} />
+              ) : (
                 <Toggle
                   label={t('prayerTimes.reminderSwitch', { name: t(`prayerTimes.names.${name}`) })}
                   isOn={remindedPrayers.includes(name)}
