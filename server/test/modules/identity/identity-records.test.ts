@@ -72,6 +72,7 @@ describe('refreshIdentityRecords', () => {
   it("stores each user's own records from one gateway call", async () => {
     const firstUser = await signInVerified(server, businessOwner);
     const secondUser = await signInVerified(server, national);
+    await server.database.deleteFrom('visas').execute();
     const previousCallCount = server.simulator.getCallCount(searchVisas);
 
     const subjectIds = [businessOwner.subjectId, national.subjectId];
