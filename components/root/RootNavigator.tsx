@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { LocaleDirContext } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { AppLockGate } from '@/components/app-lock/AppLockGate';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useIsUpdateRequired } from '@/hooks/root/use-is-update-required';
 import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
@@ -22,12 +22,12 @@ export function RootNavigator(): ReactElement {
         <UpdateScreen />
       ) : (
         <AppLockGate>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <Stack
               screenLayout={renderGuardedScreen}
               screenOptions={{ headerShown: false, contentStyle: tw('bg-background') }}
             />
-          </BottomSheetModalProvider>
+          </SheetProvider>
           <ToastHost />
           <AppEffects />
         </AppLockGate>

@@ -9,10 +9,13 @@ import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 're
 import { Keyboard, View } from 'react-native';
 import { IsInsideSheetContext } from '@/context/sheet';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLocale } from '@/hooks/use-locale';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { useTheme } from '@/hooks/use-theme';
+import { registerOpenSheet } from '@/stores/sheet-store';
 import { IconButton } from './IconButton';
+import { SheetContainer } from './SheetProvider';
 import { Typography } from './Typography';
 
 export interface SheetProps {
@@ -54,7 +57,9 @@ export function Sheet({
     isPresentedRef.current = isVisible;
   }, [isVisible]);
 
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible]);
   useAndroidBackButton(onClose, isVisible);
+  useAnnouncement(isVisible ? title : null);
 
   function reportDismissalByGesture(): void {
     if (isPresentedRef.current) {
@@ -69,6 +74,7 @@ export function Sheet({
       // An accessible sheet is one element to a screen reader, which hides its fields.
       accessible={false}
       topInset={top}
+      containerComponent={SheetContainer}
       handleComponent={null}
       backgroundComponent={null}
       backdropComponent={Backdrop}
@@ -78,7 +84,12 @@ export function Sheet({
       onDismiss={reportDismissalByGesture}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View aria-modal style={[tw('gap-3 px-4 pt-3'), { paddingBottom: safeBottom }]}>
+        <View
+          // A flattened view has no native view to receive VoiceOver's escape gesture.
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[tw('gap-3 px-4 pt-3'), { paddingBottom: safeBottom }]}
+        >
           <View style={tw('flex-row items-center')}>
             <Typography variant="section" role="heading" className="flex-1">
               {title}
