@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocale } from '@/hooks/use-locale';
 import { useToday } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
@@ -28,6 +29,7 @@ export function CardFields({ control }: { control: Control<CardValues> }): React
   const { tw } = useTheme();
   const { t } = useLocale();
   const today = useToday();
+  const isNarrowLayout = useIsNarrowLayout();
   const { brand } = inspectCardNumber(useWatch({ control, name: 'number' }));
 
   function validateExpiry(expiry: string): string | undefined {
@@ -61,9 +63,12 @@ export function CardFields({ control }: { control: Control<CardValues> }): React
         textContentType="creditCardNumber"
         leading={<Icon name="credit-card" color="textMuted" />}
         trailing={
-          <Typography variant="caption" color="textMuted">
-            {brand && getCardBrandName(brand, t)}
-          </Typography>
+          brand &&
+          !isNarrowLayout && (
+            <Typography variant="caption" color="textMuted">
+              {getCardBrandName(brand, t)}
+            </Typography>
+          )
         }
       />
       <View style={tw('flex-row gap-3')}>
