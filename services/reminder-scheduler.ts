@@ -10,7 +10,11 @@ export function requestReminderPermission(locale: Locale): Promise<boolean> {
   return requestNotificationPermission(ANDROID_CHANNEL_ID, locale);
 }
 
-async function replaceScheduledReminders(reminders: Reminder[], locale: Locale): Promise<void> {
+async function replaceScheduledReminders(
+  reminders: Reminder[],
+  locale: Locale,
+  keptIdPrefix?: string,
+): Promise<void> {
   // The identifier holds all that can change, so an unchanged reminder is left scheduled.
   const unscheduledReminders = new Map(
     selectSchedulableReminders(reminders, Date.now()).map((reminder) => [
@@ -21,7 +25,8 @@ async function replaceScheduledReminders(reminders: Reminder[], locale: Locale):
 
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
     const isStillRequired = unscheduledReminders.delete(identifier);
-    if (!isStillRequired) {
+    const isKept = keptIdPrefix !== undefined && identifier.startsWith(keptIdPrefix);
+    if (!isStillRequired && !isKept) {
       await Notifications.cancelScheduledNotificationAsync(identifier);
     }
   }
@@ -38,11 +43,15 @@ async function replaceScheduledReminders(reminders: Reminder[], locale: Locale):
   }
 }
 
-/** Makes the phone's scheduled notifications match `reminders`. Calls run in sequence. */
-export const syncReminders = serializeCalls((reminders: Reminder[], locale: Locale) =>
-  replaceScheduledReminders(reminders, locale).catch(() => {
-    // The permission can be withdrawn at any time. The next sync schedules what is missing.
-  }),
+/**
+ * Makes the phone's scheduled notifications match `reminders`, apart from those whose id starts
+ * with `keptIdPrefix`. Calls run in sequence.
+ */
+export const syncReminders = serializeCalls(
+  (reminders: Reminder[], locale: Locale, keptIdPrefix?: string) =>
+    replaceScheduledReminders(reminders, locale, keptIdPrefix).catch(() => {
+      // The permission can be withdrawn at any time. The next sync schedules what is missing.
+    }),
 );
 
 /** By default the phone shows no notification while the app is open. */

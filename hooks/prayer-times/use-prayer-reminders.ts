@@ -5,9 +5,11 @@ import { listPrayers, type Prayer } from '@/utils/prayer-times';
 import type { Reminder } from '@/utils/reminders';
 import { useUpcomingPrayerDays } from './use-prayer-days';
 
+export const PRAYER_REMINDER_ID_PREFIX = 'prayer:';
+
 function createPrayerReminder({ name, startsAt }: Prayer): Reminder {
   return {
-    id: `prayer:${startsAt}`,
+    id: PRAYER_REMINDER_ID_PREFIX + startsAt,
     remindAt: startsAt,
     route: '/prayer-times',
     title: createLocalizedText(({ t }) =>

@@ -3,7 +3,10 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { showNotificationsInForeground, syncReminders } from '@/services/reminder-scheduler';
 import { personalReminderStore } from '@/stores/reminder-store';
-import { usePrayerReminders } from '../prayer-times/use-prayer-reminders';
+import {
+  PRAYER_REMINDER_ID_PREFIX,
+  usePrayerReminders,
+} from '../prayer-times/use-prayer-reminders';
 import { useLocale } from '../use-locale';
 
 /** Keeps the phone's schedule current, and refills it on each return to the foreground. */
@@ -16,9 +19,11 @@ export function useReminderSync(): void {
 
   useEffect(() => {
     function syncAllReminders(): void {
-      // Without a timetable, a sync would cancel the prayer reminders already scheduled.
       if (prayerReminders) {
         void syncReminders([...prayerReminders, ...personalReminders], locale);
+      } else {
+        // Without a timetable, the prayer reminders already scheduled are kept.
+        void syncReminders(personalReminders, locale, PRAYER_REMINDER_ID_PREFIX);
       }
     }
     syncAllReminders();

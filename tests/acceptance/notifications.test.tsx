@@ -2,11 +2,12 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { payThroughApi } from '@/dev/backend/payments';
 import { registerPushBackgroundTask } from '@/services/push/background-task';
 import { getPushToken } from '@/services/push/push-token';
+import { personalReminderStore } from '@/stores/reminder-store';
 import { backend, createTestDependencies, killApp, launchApp, restartApp } from '../support/app';
 import { DUE_DATE } from '../support/bills';
 import { runBackgroundTasks } from '../support/native-mocks/background-task';
 import { mockNotifications, tapNotification } from '../support/native-mocks/notifications';
-import { setOnline } from '../support/network';
+import { failRequest, interceptRequests, setOnline } from '../support/network';
 import { findPushToast, waitUntilRegistered } from '../support/push';
 import { pressButton, pressControl, signOutOnScreen } from '../support/user-actions';
 
@@ -130,6 +131,25 @@ describe('push', () => {
 
     expect(await screen.findByRole('heading', { name: 'Prayer times' })).toBeVisible();
   });
+});
+
+it('cancels only personal reminders at a sign-out without the prayer timetable', async () => {
+  const getScheduledRoutes = () =>
+    new Set([...mockNotifications.scheduled.values()].map(({ content }) => content.data.route));
+  interceptRequests((request, sendRequest) =>
+    request.url.includes('/prayer-times') ? failRequest() : sendRequest(),
+  );
+  await launchApp({ user: await backend.signIn(), preferences: { remindedPrayers: ['asr'] } });
+  const title = { ar: 'المواقف', en: 'Parking' };
+  await personalReminderStore.setState({
+    reminders: [{ id: 'parking:1', remindAt: `${DUE_DATE}T08:00:00Z`, route: '/parking', title }],
+  });
+  await waitFor(() => expect(getScheduledRoutes()).toEqual(new Set(['/prayer-times', '/parking'])));
+  setOnline(false);
+
+  await signOutOnScreen();
+
+  await waitFor(() => expect(getScheduledRoutes()).toEqual(new Set(['/prayer-times'])));
 });
 
 describe('a tap that launches the app', () => {
