@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { payThroughApi } from '@/dev/backend/payments';
+import { TEST_CARD_NUMBERS } from '@/server/dev/test-cards';
 import { registerPushBackgroundTask } from '@/services/push/background-task';
 import { getPushToken } from '@/services/push/push-token';
 import { personalReminderStore } from '@/stores/reminder-store';
@@ -185,7 +186,9 @@ describe('a tap that launches the app', () => {
       kind: 'payment',
       async causePush(user) {
         const items = [{ kind: 'donation' as const, refId: 'charity_a', amountFils: 5000 }];
-        return (await payThroughApi(backend, user, { items })).receiptNumber;
+        const cardNumber = TEST_CARD_NUMBERS.responseTimesOut;
+        await payThroughApi(backend, user, { items, cardNumber });
+        return 'Receipt number';
       },
     },
     {

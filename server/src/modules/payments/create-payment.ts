@@ -63,8 +63,8 @@ export async function createPayment(
     paymentGateway.chargePayment({ paymentId: request.id, card: request.card, credits }),
   );
   // Without a result the card may have been charged, so the payment stays pending.
-  if (result) {
-    await recordChargeResult(dependencies, handlers, request.id, result);
+  if (!result) {
+    return getUserPayment(database, request.userId, request.id);
   }
-  return getUserPayment(database, request.userId, request.id);
+  return recordChargeResult(dependencies, handlers, { paymentId: request.id, result, shouldPush: false });
 }

@@ -7,6 +7,7 @@ import {
   listCharges,
   reconcilePayments,
 } from '../../support/payments.js';
+import { registerPhone } from '../../support/push.js';
 import { startTestServer } from '../../support/test-server.js';
 
 const server = await startTestServer({ GATEWAY_TIMEOUT_MS: 2000 });
@@ -156,5 +157,25 @@ describe('reconciliation', () => {
     await reconcilePayments(server);
 
     expect((await user.get('/home')).body.unreadCount).toBe(1);
+  });
+});
+
+describe("a payment's result", () => {
+  it('is not pushed when the response holds it', async () => {
+    const { user, request } = await preparePayment();
+    const phone = await registerPhone(user);
+
+    await user.post('/payments', request);
+
+    expect(await phone.pollMessages()).toEqual([]);
+  });
+
+  it('is pushed when reconciliation records it', async () => {
+    const { user, request } = await createPendingPayment('drop_response');
+    const phone = await registerPhone(user);
+
+    await reconcilePayments(server);
+
+    expect(await phone.pollMessages()).toMatchObject([{ kind: 'payment', recordId: request.id }]);
   });
 });
