@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -18,11 +17,6 @@ export function FilterButton({ filters, resultCount, onClear }: FilterButtonProp
   const [isOpen, setIsOpen] = useState(false);
   const anyOption = { value: '', label: t('directory.any') };
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <Button
@@ -30,7 +24,7 @@ export function FilterButton({ filters, resultCount, onClear }: FilterButtonProp
         variant="secondary"
         icon="tune"
         label={t('directory.filters')}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet title={t('directory.filters')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         {filters.map((filter) => (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { QueryView } from '@/components/ui/QueryView';
 import { RowList } from '@/components/ui/RowList';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -14,11 +13,6 @@ export function TradeActivityResults({ searchText }: { searchText: string }): Re
   const { t, language } = useLocale();
   const activitiesQuery = useTradeActivities(searchText);
   const detailsSheet = useSheetItem<Schema<'TradeActivity'>>();
-
-  function openDetails(activity: Schema<'TradeActivity'>): void {
-    Keyboard.dismiss();
-    detailsSheet.open(activity);
-  }
 
   return (
     <>
@@ -39,7 +33,7 @@ export function TradeActivityResults({ searchText }: { searchText: string }): Re
             getKey={(activity) => activity.code}
             getSectionTitle={(activity) => activity.sector[language]}
             renderRow={(activity) => (
-              <TradeActivityRow activity={activity} onPress={() => openDetails(activity)} />
+              <TradeActivityRow activity={activity} onPress={() => detailsSheet.open(activity)} />
             )}
           />
         )}

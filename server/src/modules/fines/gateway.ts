@@ -3,7 +3,7 @@ import { defineGatewayEvent } from '../../gateway/event.js';
 import { defineGatewayOperation } from '../../gateway/operation.js';
 import { ListOf, StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, AmountFils, CalendarDate, RecordVersion } from '../../schemas/common.js';
-import { StoredText } from '../../schemas/stored-text.js';
+import { StoredText } from '../../schemas/text.js';
 import { PlateKey } from '../vehicles/plates.js';
 
 export const FineDetails = Type.Object({

@@ -3,7 +3,7 @@ import { defineGatewayEvent } from '../../gateway/event.js';
 import { defineGatewayOperation } from '../../gateway/operation.js';
 import { ListOf, Nullable, StringEnum } from '../../schemas/builders.js';
 import { Instant, LocalizedText } from '../../schemas/common.js';
-import { ShortLocalizedText } from '../../schemas/text.js';
+import { StoredText } from '../../schemas/text.js';
 
 export const FlightDirection = StringEnum(['arrival', 'departure'], { title: 'FlightDirection' });
 
@@ -12,7 +12,7 @@ export const Flight = Type.Object(
     number: Type.String({ maxLength: 8, description: 'Without spaces or leading zeros: EK1.' }),
     direction: FlightDirection,
     airline: LocalizedText,
-    city: ShortLocalizedText,
+    city: StoredText,
     airportCode: Type.String(),
     terminal: Type.String(),
     scheduled: Instant,

@@ -1,7 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { Nullable, StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, CalendarDate, TypedIdentifier, Uuid } from '../../schemas/common.js';
-import { StoredText } from '../../schemas/stored-text.js';
+import { StoredText } from '../../schemas/text.js';
 
 export const LicenceDetails = Type.Object({
   number: AgencyReference,

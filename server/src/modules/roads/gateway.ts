@@ -4,7 +4,7 @@ import { defineGatewayOperation } from '../../gateway/operation.js';
 import { ListOf, StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, Instant, LocalizedText } from '../../schemas/common.js';
 import { Coordinates } from '../../schemas/coordinates.js';
-import { ShortLocalizedText } from '../../schemas/text.js';
+import { StoredText } from '../../schemas/text.js';
 
 export const Street = Type.Object(
   { id: AgencyReference, name: LocalizedText, area: LocalizedText, speedLimitKph: Type.Integer() },
@@ -22,8 +22,8 @@ export const Accident = Type.Object(
     id: AgencyReference,
     reportedAt: Instant,
     severity: StringEnum(['minor', 'moderate', 'major']),
-    location: ShortLocalizedText,
-    description: ShortLocalizedText,
+    location: StoredText,
+    description: StoredText,
     ...Coordinates.properties,
   },
   { title: 'Accident' },

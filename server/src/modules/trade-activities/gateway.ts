@@ -2,7 +2,7 @@ import { Type, type Static } from 'typebox';
 import { defineGatewayOperation } from '../../gateway/operation.js';
 import { ListOf, StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, LocalizedText } from '../../schemas/common.js';
-import { StoredText } from '../../schemas/stored-text.js';
+import { StoredText } from '../../schemas/text.js';
 
 export const TradeActivity = Type.Object(
   {

@@ -3,7 +3,7 @@ import { defineGatewayEvent } from '../../gateway/event.js';
 import { defineGatewayOperation } from '../../gateway/operation.js';
 import { Nullable, StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, LocalizedText } from '../../schemas/common.js';
-import { StoredText } from '../../schemas/stored-text.js';
+import { StoredText } from '../../schemas/text.js';
 import { GatewayQuote } from '../quotes/gateway.js';
 import { TradeActivity } from '../trade-activities/gateway.js';
 

@@ -1,6 +1,6 @@
 import { Type, type Static } from 'typebox';
 import { defineGatewayOperation } from '../../gateway/operation.js';
-import { StoredText } from '../../schemas/stored-text.js';
+import { StoredText } from '../../schemas/text.js';
 
 const ScheduledDose = Type.Object(
   {

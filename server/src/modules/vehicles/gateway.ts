@@ -2,7 +2,7 @@ import { Type, type Static } from 'typebox';
 import { defineGatewayOperation } from '../../gateway/operation.js';
 import { ListOf, Nullable, StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, AmountFils, CalendarDate } from '../../schemas/common.js';
-import { StoredText } from '../../schemas/stored-text.js';
+import { StoredText } from '../../schemas/text.js';
 import { GatewayQuote } from '../quotes/gateway.js';
 import { PlateKey } from './plates.js';
 

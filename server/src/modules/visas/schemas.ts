@@ -1,7 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { StringEnum } from '../../schemas/builders.js';
 import { AgencyReference, CalendarDate, Instant, Uuid } from '../../schemas/common.js';
-import { StoredText } from '../../schemas/stored-text.js';
+import { StoredText } from '../../schemas/text.js';
 
 const VisaType = StringEnum(['residency', 'entry_permit'], { title: 'VisaType' });
 
