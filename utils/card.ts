@@ -16,7 +16,7 @@ interface CardNumberDetails {
   cvcLength: number;
 }
 
-export interface CardExpiry {
+interface CardExpiry {
   expiryMonth: number;
   expiryYear: number;
 }

@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { Card } from './Card';
 import { Typography } from './Typography';
 
-export interface TimelineEntry {
+interface TimelineEntry {
   title: string;
   detail: string;
 }

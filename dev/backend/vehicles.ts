@@ -1,7 +1,7 @@
 import type { Schema } from '@/types/api';
 import type { BackendUser, TemporaryBackend } from './temporary-backend';
 
-export interface VehicleOwner extends BackendUser {
+interface VehicleOwner extends BackendUser {
   vehicle: Schema<'Vehicle'>;
 }
 

@@ -13,7 +13,7 @@ export const PRODUCTION_BUILD = {
   variables: { MALLOC_MMAP_THRESHOLD_: '131072', MAX_EVENT_LOOP_DELAY_MS: '1000' },
 };
 
-export interface ApiProcessOptions {
+interface ApiProcessOptions {
   /** LOG_LEVEL must stay info or debug, because the process's address is read from its log. */
   variables?: Record<string, string>;
   /** The default runs the source. */

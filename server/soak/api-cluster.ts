@@ -7,7 +7,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const VARIABLES = { GATEWAY_TIMEOUT_MS: '1000', JOB_INTERVAL_MS: '200' };
 const ERROR_LOG_LEVEL = 50;
 
-export interface ApiResponse<Body> {
+interface ApiResponse<Body> {
   status: number;
   body: Body;
 }

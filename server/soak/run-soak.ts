@@ -14,7 +14,7 @@ import { Workload } from './workload.js';
 
 const WORKER_COUNT = 24;
 
-export interface SoakOptions {
+interface SoakOptions {
   seed: string;
   /** The run goes on past this count until each payable type, each fault and a kill has occurred. */
   paymentCount: number;
@@ -23,7 +23,7 @@ export interface SoakOptions {
   signal: AbortSignal;
 }
 
-export interface SoakReport {
+interface SoakReport {
   totals: Record<string, number>;
   paymentsByStatus: Record<string, number>;
   itemsByKind: Record<string, number>;

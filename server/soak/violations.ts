@@ -22,7 +22,7 @@ export interface DatabaseState {
   bills: Pick<Bill, 'id' | 'amountBilledFils' | 'amountDueFils'>[];
 }
 
-export interface Observations extends DatabaseState {
+interface Observations extends DatabaseState {
   charges: CardCharge[];
   debts: Debt[];
   reportedResults: ReportedResult[];

@@ -26,7 +26,7 @@ function createStateScenes(service: Service): Scene[] {
       route,
       user,
       prepare: ({ page }) =>
-        page.route(isScreenRequest, (request) => request.fulfill({ status: 500, json: problem })),
+        page.route(isScreenRequest, (request) => request.fulfill({ status: 500, contentType: 'application/problem+json', json: problem })),
     },
   ];
   if (agency) {

@@ -2,7 +2,7 @@ import type { LocalizedText } from '../../src/schemas/common.js';
 import type { Coordinates } from '../../src/schemas/coordinates.js';
 import { getSeededFraction } from './random.js';
 
-export interface Area extends Coordinates {
+interface Area extends Coordinates {
   id: string;
   name: LocalizedText;
 }

@@ -16,7 +16,7 @@ export const NewBill = Type.Object({
 });
 export type NewBill = Static<typeof NewBill>;
 
-export interface ProviderAccount extends AccountKey {
+interface ProviderAccount extends AccountKey {
   bills: GatewayBill[];
 }
 

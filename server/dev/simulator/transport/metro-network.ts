@@ -6,7 +6,7 @@ export interface Station extends Coordinates {
 }
 
 /** The stations that one train serves, from terminus to terminus. */
-export interface MetroRoute {
+interface MetroRoute {
   lineName: LocalizedText;
   lineColor: string;
   stations: Station[];

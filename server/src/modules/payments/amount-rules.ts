@@ -12,7 +12,7 @@ interface Debt {
   minPartialFils: number | null;
 }
 
-export function validateAmountRange(
+function validateAmountRange(
   amountFils: number,
   { minimumFils, maximumFils }: AmountRange,
 ): void {

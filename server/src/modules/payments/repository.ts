@@ -8,7 +8,7 @@ import type { Payment } from './schemas.js';
 
 export type PaymentItemRow = Selectable<PaymentItems>;
 
-export interface StoredPayment extends Payment {
+interface StoredPayment extends Payment {
   /** Null once the user has deleted their account. */
   userId: string | null;
 }

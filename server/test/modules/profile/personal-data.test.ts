@@ -46,6 +46,14 @@ async function countPersonalRows() {
   return rowCountByTable;
 }
 
+async function createPendingPayment(user: TestUser) {
+  const request = createPaymentRequest([createBillItem(await createLinkedBill(server, user))]);
+  server.simulator.faults.set('payments', { mode: 'drop_response' });
+  await user.post('/payments', request);
+  server.simulator.faults.clear();
+  return request.id;
+}
+
 /** Fills the personal tables that no seed fills. */
 async function createUnseededRecords(user: TestUser) {
   const phone = await registerPhone(user);
@@ -58,8 +66,9 @@ async function createUnseededRecords(user: TestUser) {
   const [{ plate }] = (await user.get('/vehicles')).body.items;
   const quoteResponse = await user.post('/parking/quotes', { plate, zone: '318C', minutes: 60 });
   await payQuote(user, quoteResponse.body);
-  const bill = await createLinkedBill(server, user);
-  await user.post('/payments', createPaymentRequest([createBillItem(bill)]));
+  // Reconciliation queues a push.
+  await createPendingPayment(user);
+  await reconcilePayments(server);
 }
 
 describe('after every test login has exported its data and deleted its account', () => {
@@ -127,15 +136,6 @@ describe('after every test login has exported its data and deleted its account',
 });
 
 describe('DELETE /me', () => {
-  async function createPendingPayment() {
-    const user = await server.signIn();
-    const request = createPaymentRequest([createBillItem(await createLinkedBill(server, user))]);
-    server.simulator.faults.set('payments', { mode: 'drop_response' });
-    await user.post('/payments', request);
-    server.simulator.faults.clear();
-    return { user, paymentId: request.id };
-  }
-
   const ANONYMOUS_RECEIPT = {
     status: 'succeeded',
     totalFils: 30_000,
@@ -146,7 +146,8 @@ describe('DELETE /me', () => {
   };
 
   it('leaves a pending payment to be reconciled into an anonymous receipt', async () => {
-    const { user, paymentId } = await createPendingPayment();
+    const user = await server.signIn();
+    const paymentId = await createPendingPayment(user);
 
     await user.delete('/me');
     await reconcilePayments(server);
@@ -155,7 +156,8 @@ describe('DELETE /me', () => {
   });
 
   it('leaves an anonymous receipt when it starts while the result is being recorded', async () => {
-    const { user, paymentId } = await createPendingPayment();
+    const user = await server.signIn();
+    const paymentId = await createPendingPayment(user);
     const { paymentHandlers } = server.app;
     let deletion: ReturnType<TestUser['delete']>;
     vi.spyOn(paymentHandlers, 'applyItems').mockImplementationOnce(async (scope, items) => {
