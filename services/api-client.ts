@@ -3,7 +3,7 @@ import { sessionStore } from '@/stores/session-store';
 import type { Schema } from '@/types/api';
 import type { paths } from '@/types/api.generated';
 import { ApiError } from './api-error';
-import { fetchWithTimeout } from './fetch-with-timeout';
+import { sendRequest } from './send-request';
 
 export type ApiClient = Client<paths>;
 
@@ -24,7 +24,7 @@ async function readApiError(response: Response): Promise<ApiError> {
 
 /** Every method of the client rejects with an ApiError unless the status is 2xx. */
 export function createApiClient(apiUrl: string, onSessionExpired: () => Promise<void>): ApiClient {
-  const client = createClient<paths>({ baseUrl: apiUrl, fetch: fetchWithTimeout });
+  const client = createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });
   client.use({
     onRequest({ request }) {
       const authorization = getAuthorizationHeader();

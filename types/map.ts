@@ -5,7 +5,7 @@ export interface Coordinates {
   lng: number;
 }
 
-export interface MapPin extends Coordinates {
+export interface Pin extends Coordinates {
   id: string;
   label: string;
   icon: IconName;
@@ -22,7 +22,7 @@ export interface MapRegion {
 /** A map fills its parent, and moves when `region` changes. */
 export interface MapProps {
   region: MapRegion;
-  pins: MapPin[];
+  pins: Pin[];
   userPosition?: Coordinates | null;
   onMapPress?: (coordinates: Coordinates) => void;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { InboxActions } from '@/components/notifications/InboxActions';
 import { NoNotifications } from '@/components/notifications/NoNotifications';
-import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { InboxRow } from '@/components/notifications/InboxRow';
 import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
 import { QueryView } from '@/components/ui/QueryView';
 import { RowList } from '@/components/ui/RowList';
@@ -37,7 +37,7 @@ export default function InboxScreen(): ReactElement {
             query={{ ...inboxQuery, refetch: refetchListAndBadge }}
             getKey={({ id }) => id}
             getSectionTitle={({ createdAt }) => getDayTitle(createdAt)}
-            renderRow={(notification) => <NotificationRow notification={notification} />}
+            renderRow={(notification) => <InboxRow notification={notification} />}
             header={<PushPermissionNotice isHiddenAfterRefusal />}
           />
         )}

@@ -3,7 +3,7 @@ import { PixelRatio, Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { SECOND_MS } from '@/constants/time';
 import { useTheme } from '@/hooks/use-theme';
-import type { MapPin } from '@/types/map';
+import type { Pin } from '@/types/map';
 import { PIN_SIZE, PinMarker } from './PinMarker';
 
 // Android draws a marker whose size it is not told into 100 × 100 pixels, and the library reports
@@ -11,7 +11,7 @@ import { PIN_SIZE, PinMarker } from './PinMarker';
 const MARKER_SIZE = Platform.OS === 'android' ? 100 / PixelRatio.get() : PIN_SIZE;
 
 /** Draws `pin` once. To change its look, mount it again. */
-export function NativeMarker({ pin }: { pin: MapPin }): ReactElement {
+export function NativeMarker({ pin }: { pin: Pin }): ReactElement {
   const { tw } = useTheme();
   // While it tracks view changes, a marker redraws its bitmap continuously.
   const [tracksViewChanges, setTracksViewChanges] = useState(true);

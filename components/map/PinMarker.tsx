@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/hooks/use-theme';
-import type { MapPin } from '@/types/map';
+import type { Pin } from '@/types/map';
 
 export const PIN_SIZE = 32;
 
-export function PinMarker({ pin }: { pin: MapPin }): ReactElement {
+export function PinMarker({ pin }: { pin: Pin }): ReactElement {
   const { tw } = useTheme();
   return (
     <View

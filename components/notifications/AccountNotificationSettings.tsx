@@ -7,9 +7,9 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Typography } from '@/components/ui/Typography';
 import { NOTIFICATION_ICONS } from '@/constants/notification-icons';
 import {
-  useNotificationSettings,
+  usePushSettings,
   useSetPushEnabled,
-} from '@/hooks/notifications/use-notification-settings';
+} from '@/hooks/notifications/use-push-settings';
 import { useLocale } from '@/hooks/use-locale';
 import type { Schema } from '@/types/api';
 
@@ -35,7 +35,7 @@ function SettingRow({ kind, isPushEnabled }: Schema<'NotificationSetting'>): Rea
 
 export function AccountNotificationSettings(): ReactElement {
   const { t } = useLocale();
-  const settingsQuery = useNotificationSettings();
+  const settingsQuery = usePushSettings();
   return (
     <QueryView query={settingsQuery}>
       {({ items: settings }) => (

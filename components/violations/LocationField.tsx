@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { ViolationLocation } from '@/hooks/violations/use-violation-form';
 import { joinDetails } from '@/utils/characters';
 import { getDistanceMeters } from '@/utils/coordinates';
-import { AddressSearch } from './AddressSearch';
+import { AddressChooser } from './AddressChooser';
 import { ViolationMap } from './ViolationMap';
 
 /** Two readings of one position differ by up to this distance. */
@@ -55,7 +55,7 @@ export function LocationField(): ReactElement {
       >
         <View style={tw('gap-2')}>
           <LocationNotice location={currentPosition} explanation={t('violations.locationReason')} />
-          <AddressSearch onSelect={setLocation} />
+          <AddressChooser onSelect={setLocation} />
           <ViolationMap location={location} onMapPress={setLocation} />
         </View>
       </FieldGroup>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MapCard } from '@/components/map/MapCard';
 import { useLocale } from '@/hooks/use-locale';
-import type { Coordinates, MapPin, MapProps } from '@/types/map';
+import type { Coordinates, Pin, MapProps } from '@/types/map';
 import { createMapRegion } from '@/utils/coordinates';
 
 interface ViolationMapProps extends Pick<MapProps, 'onMapPress'> {
@@ -10,7 +10,7 @@ interface ViolationMapProps extends Pick<MapProps, 'onMapPress'> {
 
 export function ViolationMap({ location, onMapPress }: ViolationMapProps): ReactElement {
   const { t } = useLocale();
-  const pins: MapPin[] = location
+  const pins: Pin[] = location
     ? [{ ...location, id: 'violation', icon: 'report', label: t('violations.pin') }]
     : [];
   return <MapCard region={createMapRegion(pins)} pins={pins} onMapPress={onMapPress} />;

@@ -16,7 +16,7 @@ interface NotificationRowProps {
   notification: Schema<'Notification'>;
 }
 
-export function NotificationRow({ notification }: NotificationRowProps): ReactElement {
+export function InboxRow({ notification }: NotificationRowProps): ReactElement {
   const { tw } = useTheme();
   const { t, language, formatTime } = useLocale();
   const isNarrow = useIsNarrowLayout();

@@ -2,7 +2,7 @@ import { REQUEST_TIMEOUT_MS } from '@/constants/config';
 import { ApiError } from './api-error';
 
 /** React Native has neither `AbortSignal.timeout` nor `AbortSignal.any`. */
-export async function fetchWithTimeout(request: Request): Promise<Response> {
+export async function sendRequest(request: Request): Promise<Response> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);

@@ -6,7 +6,7 @@ import { useErrorToast } from '../use-error-toast';
 
 type Setting = Schema<'NotificationSetting'>;
 
-export function useNotificationSettings(): UseQueryResult<{ items: Setting[] }, unknown> {
+export function usePushSettings(): UseQueryResult<{ items: Setting[] }, unknown> {
   const { api } = useDependencies();
   return useQuery(api.queryOptions('get', '/notification-settings'));
 }

@@ -1,4 +1,4 @@
-import { fetchWithTimeout } from '@/services/fetch-with-timeout';
+import { sendRequest } from '@/services/send-request';
 
 it('rejects with code timeout after 15 seconds without a response', async () => {
   jest.useFakeTimers();
@@ -9,7 +9,7 @@ it('rejects with code timeout after 15 seconds without a response', async () => 
         new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
     );
 
-  const response = fetchWithTimeout(new Request('http://localhost/home'));
+  const response = sendRequest(new Request('http://localhost/home'));
   jest.advanceTimersByTime(15_000);
 
   await expect(response).rejects.toMatchObject({ code: 'timeout' });

@@ -9,7 +9,7 @@ import type { Schema } from '@/types/api';
 
 const MAX_RESULT_COUNT = 5;
 
-export function AddressSearch({
+export function AddressChooser({
   onSelect,
 }: {
   onSelect: (address: Schema<'Address'>) => void;
