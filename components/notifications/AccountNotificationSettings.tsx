@@ -6,10 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Toggle } from '@/components/ui/Toggle';
 import { Typography } from '@/components/ui/Typography';
 import { NOTIFICATION_ICONS } from '@/constants/notification-icons';
-import {
-  usePushSettings,
-  useSetPushEnabled,
-} from '@/hooks/notifications/use-push-settings';
+import { usePushSettings, useSetPushEnabled } from '@/hooks/notifications/use-push-settings';
 import { useLocale } from '@/hooks/use-locale';
 import type { Schema } from '@/types/api';
 

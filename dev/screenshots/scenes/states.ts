@@ -26,7 +26,9 @@ function createStateScenes(service: Service): Scene[] {
       route,
       user,
       prepare: ({ page }) =>
-        page.route(isScreenRequest, (request) => request.fulfill({ status: 500, contentType: 'application/problem+json', json: problem })),
+        page.route(isScreenRequest, (request) =>
+          request.fulfill({ status: 500, contentType: 'application/problem+json', json: problem }),
+        ),
     },
   ];
   if (agency) {

@@ -12,10 +12,7 @@ interface Debt {
   minPartialFils: number | null;
 }
 
-function validateAmountRange(
-  amountFils: number,
-  { minimumFils, maximumFils }: AmountRange,
-): void {
+function validateAmountRange(amountFils: number, { minimumFils, maximumFils }: AmountRange): void {
   if (amountFils < minimumFils) {
     const detail = `amountFils ${amountFils} is below minimumFils ${minimumFils}`;
     throw new ApiError('amount_below_minimum', detail, { params: { minimumFils } });

@@ -66,5 +66,9 @@ export async function createPayment(
   if (!result) {
     return getUserPayment(database, request.userId, request.id);
   }
-  return recordChargeResult(dependencies, handlers, { paymentId: request.id, result, shouldPush: false });
+  return recordChargeResult(dependencies, handlers, {
+    paymentId: request.id,
+    result,
+    shouldPush: false,
+  });
 }

@@ -28,7 +28,11 @@ async function reconcilePendingPayments(
     }
     const result = await catchUnavailable(paymentGateway.cancelPayment(id));
     if (result) {
-      await recordChargeResult(dependencies, paymentHandlers, { paymentId: id, result, shouldPush: true });
+      await recordChargeResult(dependencies, paymentHandlers, {
+        paymentId: id,
+        result,
+        shouldPush: true,
+      });
     }
   }
   await pMap(payments, reconcilePayment, { concurrency: CONCURRENCY, stopOnError: false });

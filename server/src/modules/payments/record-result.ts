@@ -1,4 +1,3 @@
-import type { Database } from '../../database/database.js';
 import { runTransaction } from '../../database/transaction.js';
 import { assignInsertedValues } from '../../database/upsert.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -76,7 +75,11 @@ export function recordChargeResult(
     if (row.status !== 'pending') {
       return assemblePayment(row, itemRows);
     }
-    await transaction.updateTable('payments').set(resultColumns).where('id', '=', paymentId).execute();
+    await transaction
+      .updateTable('payments')
+      .set(resultColumns)
+      .where('id', '=', paymentId)
+      .execute();
     await transaction.deleteFrom('debtLocks').where('paymentId', '=', paymentId).execute();
 
     const { userId, totalFils } = row;

@@ -29,7 +29,10 @@ export async function listItemRows(
     .execute();
 }
 
-export function assemblePayment(row: Selectable<Payments>, itemRows: PaymentItemRow[]): StoredPayment {
+export function assemblePayment(
+  row: Selectable<Payments>,
+  itemRows: PaymentItemRow[],
+): StoredPayment {
   const items = itemRows
     .filter((item) => item.paymentId === row.id)
     .map((item) => ({
