@@ -7,7 +7,6 @@ import { createApiClient, startTestServer } from '../support/test-server.js';
 import { generateValues } from './arbitraries.js';
 import { createKnownValueLoader } from './known-values.js';
 import { buildRequest, OPERATIONS, type Operation } from './operations.js';
-import { appendFileSync } from 'node:fs'; // SCRATCH
 
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const CASES_PER_LOGIN = Number(process.env.FUZZ_CASES ?? 8);
@@ -55,18 +54,6 @@ it.each(OPERATIONS.toSorted((first, second) => getOrder(first) - getOrder(second
         server.clock.advance(REQUEST_INTERVAL_MS);
         const request = buildRequest(operation, values);
         const { statusCode } = await server.app.inject({ ...request, headers });
-        appendFileSync(
-          `/tmp/resilience/fuzz${SEED}.txt`,
-          `${operation.method} ${operation.path} ${statusCode} ${
-            statusCode >= 500
-              ? JSON.stringify(request).slice(0, 300) +
-                server.logLines
-                  .filter((l) => !l.includes('request completed'))
-                  .at(-1)
-                  .slice(60, 450)
-              : ''
-          }\n`,
-        ); // SCRATCH
         if (statusCode >= 500) {
           failedRequests.push(`${statusCode} ${JSON.stringify(request)}`);
         }
