@@ -70,6 +70,7 @@ class JobScheduler {
   }
 
   private async runRepeatedly(job: Job): Promise<void> {
+    // One signal per job, because Node warns when a signal has more than 10 listeners.
     const signal = AbortSignal.any([this.shutdownController.signal]);
     const { clock, logger } = this.dependencies;
     this.dueTimeMsByName.set(job.name, clock.now().getTime());
