@@ -1,5 +1,4 @@
 import { expect, it } from 'vitest';
-import { findFreePort } from '../support/free-port.js';
 import { startReplica } from '../support/replica.js';
 import { startTestServer } from '../support/test-server.js';
 import { createDonationRequest } from './donations.js';
@@ -7,11 +6,13 @@ import { createDonationRequest } from './donations.js';
 const server = await startTestServer();
 
 async function startMeasuredReplica() {
-  const port = await findFreePort();
-  const replica = await startReplica(server, { HOST: '127.0.0.1', METRICS_PORT: port });
+  const replica = await startReplica(server, { HOST: '127.0.0.1', METRICS_PORT: 0 });
+  const { metricsUrl } = JSON.parse(
+    server.logLines.findLast((line) => line.includes('metricsUrl')),
+  );
 
   async function readMetricLines() {
-    return (await (await fetch(`http://127.0.0.1:${port}/metrics`)).text()).split('\n');
+    return (await (await fetch(`${metricsUrl}/metrics`)).text()).split('\n');
   }
   return { ...replica, readMetricLines };
 }

@@ -1,17 +1,16 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { connect } from 'node:net';
+import { connect, createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { startApiProcess } from '../../dev/api-process.js';
+import { TEST_CARD_NUMBERS } from '../../dev/test-cards.js';
 import { chargePayment } from '../../src/modules/payments/gateway.js';
-import { findFreePort } from '../support/free-port.js';
 import { createHttpClient } from '../support/http-client.js';
 import { startSmtpServer } from '../support/smtp-server.js';
 import { createUniqueEmail, startTestServer } from '../support/test-server.js';
-import { TEST_CARD_NUMBERS } from '../../dev/test-cards.js';
 import { createDonationRequest } from './donations.js';
 
 const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
@@ -45,6 +44,14 @@ async function startBuild(variables: Record<string, string> = {}) {
   return api;
 }
 
+/** Resets every connection. Unlike a closed port, its port cannot go to another test's server. */
+async function startResettingServer() {
+  const listener = createServer((socket) => socket.resetAndDestroy()).listen(0, '127.0.0.1');
+  onTestFinished(() => void listener.close());
+  await once(listener, 'listening');
+  return `127.0.0.1:${(listener.address() as AddressInfo).port}`;
+}
+
 async function signInByEmail(apiUrl: string) {
   const guest = createHttpClient(apiUrl);
   const codeRequest = { identifier: createUniqueEmail(), language: 'en' };
@@ -72,7 +79,7 @@ it('signs in with an emailed code and pays', async () => {
 });
 
 it('starts and serves while the gateway and SMTP are down', async () => {
-  const address = `127.0.0.1:${await findFreePort()}`;
+  const address = await startResettingServer();
   const api = await startBuild({ GATEWAY_URL: `http://${address}`, SMTP_URL: `smtp://${address}` });
   const guest = createHttpClient(api.url);
 
