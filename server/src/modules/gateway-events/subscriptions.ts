@@ -7,7 +7,7 @@ import type { GatewayEvent } from './gateway.js';
 export type EventScope = NotificationScope;
 
 /** It can run again after a rollback, so it must have no effect outside `scope.transaction`. */
-type EventHandler<Payload> = (scope: EventScope, payload: Payload) => Promise<void>;
+export type EventHandler<Payload> = (scope: EventScope, payload: Payload) => Promise<void>;
 
 export class EventSubscriptions {
   private readonly subscriptions: { type: string; handleEvent: EventHandler<unknown> }[] = [];

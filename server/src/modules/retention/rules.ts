@@ -16,6 +16,7 @@ const PAID_QUOTE_RETENTION_MS = 30 * DAY_MS;
 
 const EXPIRING_TABLES = [
   'rateLimits',
+  'deferredStatusEvents',
   'pushMessages',
   'flightFollowers',
   'pushTokens',

@@ -1,4 +1,5 @@
 import type { FastifyPluginAsync } from 'fastify';
+import { subscribeToStatusEvents } from '../gateway-events/status-events.js';
 import type { EventScope } from '../gateway-events/subscriptions.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { CONTRACT_BY_KIND, SUBMISSION_KINDS, type StatusChange } from './gateway.js';
@@ -38,10 +39,14 @@ async function applyStatusChange(
 }
 
 const submissionEventHandlers: FastifyPluginAsync = async (app) => {
+  const { database } = app.dependencies;
   for (const kind of SUBMISSION_KINDS) {
-    app.gatewayEvents.subscribe(CONTRACT_BY_KIND[kind].statusEvent, (scope, change) =>
-      applyStatusChange(scope, kind, change),
-    );
+    subscribeToStatusEvents(app, {
+      eventType: CONTRACT_BY_KIND[kind].statusEvent,
+      getNumber: (change) => change.number,
+      storedNumbers: database.selectFrom('submissions').select('number').where('kind', '=', kind),
+      handleEvent: (scope, change) => applyStatusChange(scope, kind, change),
+    });
   }
 };
 

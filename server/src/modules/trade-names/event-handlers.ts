@@ -1,5 +1,6 @@
 import type { FastifyPluginAsync } from 'fastify';
 import type { LocalizedText } from '../../schemas/common.js';
+import { subscribeToStatusEvents } from '../gateway-events/status-events.js';
 import type { EventScope } from '../gateway-events/subscriptions.js';
 import {
   createNotifications,
@@ -50,7 +51,12 @@ async function handleStatusChange(
 }
 
 const tradeNameEventHandlers: FastifyPluginAsync = async (app) => {
-  app.gatewayEvents.subscribe(tradeNameStatusChanged, handleStatusChange);
+  subscribeToStatusEvents(app, {
+    eventType: tradeNameStatusChanged,
+    getNumber: (change) => change.number,
+    storedNumbers: app.dependencies.database.selectFrom('tradeNameReservations').select('number'),
+    handleEvent: handleStatusChange,
+  });
 };
 
 export default tradeNameEventHandlers;

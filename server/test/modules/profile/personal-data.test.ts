@@ -23,6 +23,7 @@ const { database } = server;
 const NON_PERSONAL_TABLES = [
   'dailyJobCursors',
   'debtLocks',
+  'deferredStatusEvents',
   'gatewayEventCursor',
   'places',
   'publicDataVersions',

@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { BATCH_SIZE, insertRows } from '../../../src/database/batches.js';
 import { addToInboxes } from '../../../src/modules/notifications/create-notifications.js';
 import { markQuotesPaid, storeQuote } from '../../../src/modules/quotes/repository.js';
+import { ticketUpdated } from '../../../src/modules/submissions/gateway.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/time.js';
+import { deliverEvent } from '../../support/gateway-events.js';
 import { createUniqueEmail, startTestServer } from '../../support/test-server.js';
 
 const server = await startTestServer();
@@ -92,6 +94,20 @@ describe('notifications', () => {
     await runRetentionAfter(dayCount * DAY_MS);
 
     expect(await listRows('notifications', 'userId', userId)).toHaveLength(expectedCount);
+  });
+});
+
+describe('status events without a record', () => {
+  it.each([
+    [6, 1],
+    [7, 0],
+  ])('after %i days, %i remains', async (dayCount, expectedCount) => {
+    const number = randomUUID();
+    await deliverEvent(server, ticketUpdated, { number, status: 'resolved', version: 2 });
+
+    await runRetentionAfter(dayCount * DAY_MS);
+
+    expect(await listRows('deferredStatusEvents', 'number', number)).toHaveLength(expectedCount);
   });
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createPerson } from '../../../dev/simulator/residency/people.js';
 import { getSubmissionTable } from '../../../dev/simulator/submissions/submissions.js';
 import { CONTRACT_BY_KIND, ticketUpdated } from '../../../src/modules/submissions/gateway.js';
@@ -95,6 +95,21 @@ describe.each([
     const { id, number } = (await user.post(path, createInput())).body;
 
     await deliverEvent(server, statusEvent, { number, status: nextStatus, version: 2 });
+
+    expect((await user.get(`${path}/${id}`)).body.status).toBe(nextStatus);
+  });
+
+  it('applies a status event that is polled before the submission is stored', async () => {
+    const { agencyGateway } = server.app.dependencies;
+    vi.spyOn(agencyGateway, 'call').mockImplementationOnce(async (operation, request) => {
+      const response = await agencyGateway.call(operation, request);
+      const { number } = getSubmissionTable(simulator, kind).listRows().at(-1);
+      await deliverEvent(server, statusEvent, { number, status: nextStatus, version: 2 });
+      return response;
+    });
+    const { id } = (await user.post(path, createInput())).body;
+
+    await server.app.jobs.runOnce(`handle-deferred-events:${statusEvent.type}`);
 
     expect((await user.get(`${path}/${id}`)).body.status).toBe(nextStatus);
   });

@@ -1,10 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createRandomDigits } from '../../../dev/simulator/random.js';
-import { tradeNameStatusChanged } from '../../../src/modules/trade-names/gateway.js';
+import {
+  tradeNameStatusChanged,
+  type TradeNameStatus,
+} from '../../../src/modules/trade-names/gateway.js';
 import { MAX_TRADE_NAME_LENGTH } from '../../../src/modules/trade-names/schemas.js';
 import { DAY_MS } from '../../../src/utils/time.js';
 import { deliverEvent } from '../../support/gateway-events.js';
-import { listCharges } from '../../support/payments.js';
+import { listCharges, reconcilePayments } from '../../support/payments.js';
 import { payQuote } from '../../support/quotes.js';
 import { startTestServer } from '../../support/test-server.js';
 
@@ -178,5 +181,38 @@ describe('the trade_name_status_changed event', () => {
       .where('recordId', '=', id)
       .execute();
     expect(notifications).toEqual([{ userId: user.id, kind: 'trade_name' }]);
+  });
+});
+
+describe('a status event during a pending payment', () => {
+  const JOB_NAME = `handle-deferred-events:${tradeNameStatusChanged.type}`;
+
+  async function reserveNameAfterEvent(status: TradeNameStatus) {
+    const { user, quote } = await checkName();
+    server.simulator.faults.set('payments', { mode: 'drop_response' });
+    const payment = (await payQuote(user, quote)).body;
+    server.simulator.faults.clear();
+    const charge = await server.app.dependencies.paymentGateway.cancelPayment(payment.id);
+    const number = charge.creditResults[0].confirmationNumber;
+    await deliverEvent(server, tradeNameStatusChanged, { number, status });
+    await reconcilePayments(server);
+    return { user, number };
+  }
+
+  it('is applied after the payment has succeeded', async () => {
+    const { user } = await reserveNameAfterEvent('rejected');
+
+    await server.app.jobs.runOnce(JOB_NAME);
+
+    expect((await user.get('/trade-names')).body.items).toMatchObject([{ status: 'rejected' }]);
+  });
+
+  it('does not overwrite a later event', async () => {
+    const { user, number } = await reserveNameAfterEvent('pending');
+    await deliverEvent(server, tradeNameStatusChanged, { number, status: 'rejected' });
+
+    await server.app.jobs.runOnce(JOB_NAME);
+
+    expect((await user.get('/trade-names')).body.items).toMatchObject([{ status: 'rejected' }]);
   });
 });
