@@ -12,15 +12,24 @@ interface Outage {
 
 export const outageStore = createStore<{ outages: Outage[] }>(() => ({ outages: [] }));
 
-/** Replaces the outages that `source` reported earlier. */
+/**
+ * Replaces the outages that `source` reported earlier. An agency that `source` no longer names
+ * counts as recovered, so its outages from other sources are removed too.
+ */
 export function reportOutages(source: string, agencies: Outage['agency'][]): void {
   const expiresAtMs = Date.now() + OUTAGE_DURATION_MS;
-  outageStore.setState(({ outages }) => ({
+  const { outages } = outageStore.getState();
+  const recoveredAgencies = outages
+    .filter((outage) => outage.source === source && !agencies.includes(outage.agency))
+    .map(({ agency }) => agency);
+  outageStore.setState({
     outages: [
-      ...outages.filter((outage) => outage.source !== source),
+      ...outages.filter(
+        (outage) => outage.source !== source && !recoveredAgencies.includes(outage.agency),
+      ),
       ...agencies.map((agency) => ({ agency, source, expiresAtMs })),
     ],
-  }));
+  });
 }
 
 export function removeExpiredOutages(): void {

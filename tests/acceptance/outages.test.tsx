@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { backend, launchApp, setPhoneTime } from '../support/app';
-import { pressButton } from '../support/user-actions';
+import { fillField, pressButton } from '../support/user-actions';
 
 const UNAVAILABLE_MESSAGE = 'Service temporarily unavailable';
 
@@ -33,6 +33,25 @@ it('loads the screen by itself once the agency is back', async () => {
   await backend.clearFaults();
 
   expect(await screen.findByText('Sunrise')).toBeVisible();
+});
+
+it('clears the mark of an earlier search once a later search recovers', async () => {
+  await launchApp({ user: await backend.signIn() });
+  await pressButton('Driving');
+  await pressButton(/Traffic fines/);
+  await backend.setFault('police', 'unavailable');
+  for (const plate of ['K 48213', 'P 77120']) {
+    await fillField('Plate', plate);
+    await pressButton('Find fines');
+    await screen.findByText(/^We will keep trying/);
+  }
+
+  await backend.clearFaults();
+  await pressButton('Retry');
+  await screen.findByText('Fines to pay');
+  await pressButton('Back');
+
+  expect(screen.queryAllByText(UNAVAILABLE_MESSAGE)).toHaveLength(0);
 });
 
 it('clears the mark after 30 seconds without a further failure', async () => {
