@@ -5,6 +5,7 @@ import { useContactChange } from '@/hooks/account/use-contact-change';
 import { useUser } from '@/hooks/home/use-home';
 import { useLocale } from '@/hooks/use-locale';
 import { extractDigits } from '@/utils/characters';
+import { formatContact } from '@/utils/contact';
 import { ContactSavedScreen } from './ContactSavedScreen';
 
 // The server validates the value, and takes one that contains "@" as an email address.
@@ -42,7 +43,7 @@ export function ContactChangeFlow({ type }: { type: keyof typeof CONTACT_TYPES }
     return <ContactSavedScreen type={type} value={savedValue} />;
   }
   const message = currentValue
-    ? t('account.contact.changeIntroduction', { currentValue })
+    ? t('account.contact.changeIntroduction', { currentValue: formatContact(currentValue) })
     : t('account.contact.addIntroduction');
   return (
     <ContactCodeFlow

@@ -6,6 +6,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { useHasOtherSessions } from '@/hooks/account/use-sessions';
 import { useLocale } from '@/hooks/use-locale';
 import { goBack } from '@/services/navigation';
+import { formatContact } from '@/utils/contact';
 import { SignOutOthersButton } from './SignOutOthersButton';
 
 interface ContactSavedScreenProps {
@@ -30,7 +31,7 @@ export function ContactSavedScreen({ type, value }: ContactSavedScreenProps): Re
         icon="check"
         tone="success"
         title={t(`account.${type}.saved`)}
-        message={t('account.contact.savedMessage', { value })}
+        message={t('account.contact.savedMessage', { value: formatContact(value) })}
       />
       {hasOtherSessions && <Notice icon="devices" message={t('account.contact.otherDevices')} />}
     </Screen>

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useLocale } from '@/hooks/use-locale';
 import type { Schema } from '@/types/api';
 import { isolateLeftToRight } from '@/utils/characters';
+import { formatContact } from '@/utils/contact';
 import { ProfileSection } from './ProfileSection';
 
 /** The zero-width space lets a long address wrap before its domain, not inside a word. */
@@ -31,7 +32,9 @@ export function PersonalDetailsSection({ user }: { user: Schema<'User'> }): Reac
       <ListRow
         icon="smartphone"
         title={t('account.mobile.label')}
-        subtitle={user.mobile ? isolateLeftToRight(user.mobile) : t('profile.notAdded')}
+        subtitle={
+          user.mobile ? isolateLeftToRight(formatContact(user.mobile)) : t('profile.notAdded')
+        }
         onPress={() => router.navigate('/account/mobile')}
       />
       {user.isIdentityVerified ? (

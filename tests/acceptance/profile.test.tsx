@@ -94,7 +94,7 @@ describe('personal details', () => {
 
     await fillField('6-digit code', code);
     await pressButton('Done');
-    expect(await screen.findByRole('button', { name: /\+971501110002/ })).toBeVisible();
+    expect(await screen.findByRole('button', { name: /\+971\s50\s111\s0002/ })).toBeVisible();
   });
 
   it('refuses a mobile number as the new email address', async () => {
