@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CheckoutButton } from '@/components/payments/CheckoutButton';
-import { ActionButton } from '@/components/ui/ActionButton';
-import type { Action } from '@/hooks/use-action';
+import { Button } from '@/components/ui/Button';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocale } from '@/hooks/use-locale';
 import type { Lookup } from '@/hooks/use-lookup';
@@ -25,11 +25,16 @@ export function FinesFooter({ lookup, selectedFines }: FinesFooterProps): ReactE
     const payLabel = t('fines.pay', { count: items.length, totalFils: sumAmountsFils(items) });
     return <CheckoutButton items={items} label={items.length > 0 ? payLabel : t('fines.select')} />;
   }
-  const searchAction: Action = {
-    start: () => submitNumber(text),
-    isPending: query?.isFetching ?? false,
-    isOffline: !isOnline,
-    errorMessage: null,
-  };
-  return <ActionButton icon="search" label={t('fines.search')} action={searchAction} />;
+  return (
+    <>
+      {!isOnline && <OfflineNotice />}
+      <Button
+        icon="search"
+        label={t('fines.search')}
+        onPress={() => submitNumber(text)}
+        isPending={query?.isFetching}
+        isDisabled={!isOnline}
+      />
+    </>
+  );
 }

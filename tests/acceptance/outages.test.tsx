@@ -35,6 +35,17 @@ it('loads the screen by itself once the agency is back', async () => {
   expect(await screen.findByText('Sunrise')).toBeVisible();
 });
 
+it('reports a failed search once', async () => {
+  await launchApp({ route: '/fines', user: await backend.signIn() });
+  await backend.setFault('police', 'unavailable');
+
+  await fillField('Plate', 'K 48213');
+  await pressButton('Find fines');
+
+  await screen.findByText(/^We will keep trying/);
+  expect(screen.getAllByText(UNAVAILABLE_MESSAGE)).toHaveLength(1);
+});
+
 it('clears the mark of an earlier search once a later search recovers', async () => {
   await launchApp({ user: await backend.signIn() });
   await pressButton('Driving');

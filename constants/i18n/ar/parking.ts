@@ -20,7 +20,7 @@ export const parking: ArabicDictionary<typeof english> = {
   starts: 'البداية',
   ends: 'النهاية',
   price: 'السعر',
-  freeHoursNote: 'لا تُحتسب الساعات المجانية، إذ يتوقف وقتك حتى تبدأ الساعات المدفوعة.',
+  freeHoursNote: 'إن كانت في هذه المنطقة ساعات مجانية، فلن تُحتسب من وقتك.',
   freeNow: 'المواقف هنا مجانية حتى {{time}}، فلا حاجة إلى الدفع.',
   freeAfterSession: 'لا حاجة إلى التمديد، فالمواقف مجانية بعد انتهاء وقتك حتى {{time}}.',
   checkout: 'متابعة · {{amountFils, amount}}',

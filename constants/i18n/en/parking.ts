@@ -13,7 +13,7 @@ export const parking = {
   starts: 'Starts',
   ends: 'Ends',
   price: 'Price',
-  freeHoursNote: 'Free hours are never charged: your time pauses until paid hours resume.',
+  freeHoursNote: 'If this zone has free hours, your time pauses during them at no charge.',
   freeNow: 'Parking here is free until {{time}}. There is nothing to pay.',
   freeAfterSession: 'No need to extend. After your session, parking is free until {{time}}.',
   checkout: 'Continue · {{amountFils, amount}}',
