@@ -2,12 +2,16 @@ import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { getSession } from '../../plugins/authentication.js';
 import { ListOf } from '../../schemas/builders.js';
 import { IdParams, NoContent } from '../../schemas/common.js';
-import { listLinkedAccounts } from './repository.js';
+import { createBatchLoader } from '../../utils/batch-loader.js';
+import { listLinkedAccountsByUser } from './repository.js';
 import { LinkedAccount, LinkedAccountRequest } from './schemas.js';
 import { linkAccount, unlinkAccount } from './service.js';
 
 const linkedAccountRoutes: FastifyPluginAsyncTypebox = async (app) => {
   const { database } = app.dependencies;
+  const loadAccounts = createBatchLoader((userIds: string[]) =>
+    listLinkedAccountsByUser(database, userIds),
+  );
 
   app.get(
     '/linked-accounts',
@@ -19,7 +23,7 @@ const linkedAccountRoutes: FastifyPluginAsyncTypebox = async (app) => {
         response: { 200: ListOf(LinkedAccount) },
       },
     },
-    async (request) => ({ items: await listLinkedAccounts(database, getSession(request).userId) }),
+    async (request) => ({ items: (await loadAccounts(getSession(request).userId)) ?? [] }),
   );
 
   app.post(

@@ -103,3 +103,15 @@ describe('DELETE /linked-accounts/{id}', () => {
     expect((await otherUser.delete(`/linked-accounts/${bill.linkedAccountId}`)).status).toBe(404);
   });
 });
+
+describe('GET /linked-accounts', () => {
+  it('gives each of several concurrent users only their own accounts', async () => {
+    const users = [await server.signIn(), await server.signIn(), await server.signIn()];
+    const firstAccount = (await users[0].post('/linked-accounts', createLinkRequest())).body;
+    const secondAccount = (await users[1].post('/linked-accounts', createLinkRequest())).body;
+
+    const responses = await Promise.all(users.map((user) => user.get('/linked-accounts')));
+
+    expect(responses.map(({ body }) => body.items)).toEqual([[firstAccount], [secondAccount], []]);
+  });
+});
