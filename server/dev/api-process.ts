@@ -9,7 +9,7 @@ const LISTENING_PATTERN = /"Server listening at (http:[^"]+)"/;
 
 /** The compiled server, with the settings that docs/deployment.md gives. */
 export const PRODUCTION_BUILD = {
-  nodeArguments: ['--heap-growing-percent=30', 'dist/server.js'],
+  nodeArguments: ['--heap-growing-percent=30', '--max-semi-space-size=8', 'dist/server.js'],
   variables: { MALLOC_MMAP_THRESHOLD_: '32768', MAX_EVENT_LOOP_DELAY_MS: '1000' },
 };
 
