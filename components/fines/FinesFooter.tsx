@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { CheckoutButton } from '@/components/payments/CheckoutButton';
-import { Button } from '@/components/ui/Button';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { LookupButton } from '@/components/ui/LookupButton';
 import { useLocale } from '@/hooks/use-locale';
 import type { Lookup } from '@/hooks/use-lookup';
 import type { Schema } from '@/types/api';
@@ -17,24 +15,11 @@ interface FinesFooterProps {
 /** Searches until there are open fines on screen, and then pays the selected ones. */
 export function FinesFooter({ lookup, selectedFines }: FinesFooterProps): ReactElement {
   const { t } = useLocale();
-  const isOnline = useIsOnline();
-  const { query, text, submitNumber } = lookup;
 
-  if (query?.data?.items.some((fine) => fine.status === 'open')) {
+  if (lookup.query?.data?.items.some((fine) => fine.status === 'open')) {
     const items = selectedFines.map(createFineCheckoutItem);
     const payLabel = t('fines.pay', { count: items.length, totalFils: sumAmountsFils(items) });
     return <CheckoutButton items={items} label={items.length > 0 ? payLabel : t('fines.select')} />;
   }
-  return (
-    <>
-      {!isOnline && <OfflineNotice />}
-      <Button
-        icon="search"
-        label={t('fines.search')}
-        onPress={() => submitNumber(text)}
-        isPending={query?.isFetching}
-        isDisabled={!isOnline}
-      />
-    </>
-  );
+  return <LookupButton lookup={lookup} label={t('fines.search')} />;
 }

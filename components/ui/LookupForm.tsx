@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocale } from '@/hooks/use-locale';
 import { MAX_LOOKUP_NUMBER_LENGTH, type Lookup } from '@/hooks/use-lookup';
 import { getErrorCode } from '@/services/api-error';
-import { Button } from './Button';
-import { OfflineNotice } from './OfflineNotice';
+import { LookupButton } from './LookupButton';
 import { QueryView } from './QueryView';
 import { StateMessage } from './StateMessage';
 import { TextField } from './TextField';
@@ -32,7 +30,6 @@ export function LookupForm<Result extends object>({
   children: renderResult,
 }: LookupFormProps<Result>): ReactElement {
   const { t } = useLocale();
-  const isOnline = useIsOnline();
   const { text, fieldError, query, changeText, submitNumber } = lookup;
 
   function renderOutcome(): ReactNode {
@@ -67,14 +64,10 @@ export function LookupForm<Result extends object>({
         autoComplete="off"
         maxLength={MAX_LOOKUP_NUMBER_LENGTH}
       />
-      {!isOnline && <OfflineNotice />}
-      <Button
-        variant={query?.data ? 'secondary' : 'primary'}
-        icon="search"
+      <LookupButton
+        lookup={lookup}
         label={submitLabel}
-        onPress={() => submitNumber(text)}
-        isPending={query?.isFetching}
-        isDisabled={!isOnline}
+        variant={query?.data ? 'secondary' : 'primary'}
       />
       {renderOutcome()}
     </>
