@@ -1,10 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NotFoundScreen } from '@/components/root/NotFoundScreen';
+import { RecordScreen } from '@/components/root/RecordScreen';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { LoadingRows } from '@/components/ui/LoadingRows';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
 import { RemoveVehicleButton } from '@/components/vehicles/RemoveVehicleButton';
 import { StoredVehiclesNotice } from '@/components/vehicles/StoredVehiclesNotice';
 import { VehicleDetails } from '@/components/vehicles/VehicleDetails';
@@ -19,28 +16,24 @@ export default function VehicleScreen(): ReactElement {
   const renewAction = useRenewVehicle(id);
   const vehicle = vehiclesQuery.data?.items.find((candidate) => candidate.id === id);
 
-  if (!vehicle && vehiclesQuery.data && !vehiclesQuery.isFetching) {
-    return <NotFoundScreen />;
-  }
   return (
-    <Screen
+    <RecordScreen
       title={t('vehicles.detailsTitle')}
+      query={vehiclesQuery}
+      record={vehicle}
       headerTrailing={vehicle && <RemoveVehicleButton vehicle={vehicle} />}
-      onRefresh={vehiclesQuery.refetch}
       footer={
         vehicle?.renewable && (
           <ActionButton icon="autorenew" label={t('vehicles.renew')} action={renewAction} />
         )
       }
     >
-      <QueryView query={vehiclesQuery}>
-        {(list) => (
-          <>
-            <StoredVehiclesNotice list={list} />
-            {vehicle ? <VehicleDetails vehicle={vehicle} /> : <LoadingRows />}
-          </>
-        )}
-      </QueryView>
-    </Screen>
+      {(record) => (
+        <>
+          {vehiclesQuery.data && <StoredVehiclesNotice list={vehiclesQuery.data} />}
+          <VehicleDetails vehicle={record} />
+        </>
+      )}
+    </RecordScreen>
   );
 }
