@@ -1,7 +1,15 @@
 import { addDaysToDate, addMonthsToDate, getCityDate } from '@/utils/city-date';
+import type { BackendUser, TemporaryBackend } from '../../backend/temporary-backend';
 import { pressButton, RESIDENT, type Scene } from '../scene';
 
 const route = '/vaccinations';
+
+async function createUserWithOverdueDoses(backend: TemporaryBackend): Promise<BackendUser> {
+  const user = await backend.signIn();
+  const birthDate = addMonthsToDate(addDaysToDate(getCityDate(Date.now()), 5), -2);
+  await backend.callApi(user, 'POST', '/children', { name: 'Omar', birthDate });
+  return user;
+}
 
 const scenes: Scene[] = [
   { name: 'children', route, user: RESIDENT },
@@ -42,13 +50,17 @@ const scenes: Scene[] = [
   {
     name: 'past-doses',
     route,
-    async user(backend) {
-      const user = await backend.signIn();
-      const birthDate = addMonthsToDate(addDaysToDate(getCityDate(Date.now()), 5), -2);
-      await backend.callApi(user, 'POST', '/children', { name: 'Omar', birthDate });
-      return user;
-    },
+    user: createUserWithOverdueDoses,
     interact: ({ page }) => pressButton(page, 'Omar'),
+  },
+  {
+    name: 'mark-past-doses',
+    route,
+    user: createUserWithOverdueDoses,
+    async interact({ page, t }) {
+      await pressButton(page, 'Omar');
+      await pressButton(page, t('vaccinations.markPast'));
+    },
   },
 ];
 
